@@ -1,0 +1,22 @@
+import { z } from 'zod/v3';
+import { countSchema, sourceIdSchema, timestampSchema } from './common';
+import { customSourceSchema } from './source';
+import { headlineSchema, mutedWordSchema, preferencesSchema } from './userData';
+
+export const BACKUP_FORMAT_VERSION = 1;
+
+/** The fields that a restore reads. docs/backup-format.md describes the whole file. */
+export const backupSchema = z.object({
+  exportedAt: timestampSchema.nullable().catch(null),
+  customSources: z.array(customSourceSchema),
+  favorites: z.array(z.object({ sourceId: sourceIdSchema, order: countSchema })),
+  readCounts: z.record(sourceIdSchema, countSchema),
+  settings: preferencesSchema,
+  bookmarks: z.array(headlineSchema).default([]),
+  mutedWords: z.array(mutedWordSchema).default([]),
+  hiddenSourceIds: z.array(sourceIdSchema).default([]),
+});
+export type Backup = z.output<typeof backupSchema>;
+
+export type BackupError = 'tooLarge' | 'damaged' | 'otherApp' | 'unknownVersion';
+export type RestoreMode = 'merge' | 'replace';

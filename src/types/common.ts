@@ -1,0 +1,28 @@
+import { z } from 'zod/v3';
+import { isHttpUrl } from '../utils/url';
+
+export const httpUrlSchema = z.string().trim().refine(isHttpUrl, 'Expected an http(s) URL');
+
+/** Accepts ISO 8601 with any offset and outputs UTC, so that timestamps compare as strings. */
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true })
+  .refine((text) => !Number.isNaN(new Date(text).getTime()), 'Expected a representable time')
+  .transform((text) => new Date(text).toISOString());
+
+export const countSchema = z.number().int().nonnegative();
+
+/** Source ids are used as object keys, so names that Object.prototype defines are excluded. */
+export const sourceIdSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .refine((id) => !(id in Object.prototype), 'Expected an id that is not a property of Object.prototype');
+
+/** Parses an array and drops only the elements that fail `elementSchema`. */
+export function createLenientArraySchema<Schema extends z.ZodTypeAny>(elementSchema: Schema) {
+  return z
+    .array(elementSchema.nullable().catch(null))
+    .transform((elements): z.output<Schema>[] => elements.filter((element) => element !== null))
+    .catch([]);
+}
