@@ -1,0 +1,67 @@
+import { Text, View } from 'react-native';
+import { FONTS } from '../../config/theme';
+import { splitTitleByMatches } from '../../domain/headlineSearch';
+import { toHeadline } from '../../domain/feedItems';
+import { useClockText } from '../../hooks/useDevice';
+import { useIsRead } from '../../hooks/useHeadlines';
+import { useSource } from '../../hooks/useSources';
+import type { FeedItem } from '../../types/feed';
+import { formatRelativeTime } from '../../utils/dateFormat';
+import { SourceLogo } from '../source/SourceLogo';
+import { ListText } from '../ui/AppText';
+
+const MAX_TITLE_LINES = 5;
+
+interface HeadlineTitleProps {
+  item: FeedItem;
+  variant?: 'headline' | 'featured';
+  searchTerms?: readonly string[];
+}
+
+export function HeadlineTitle({ item, variant = 'headline', searchTerms }: HeadlineTitleProps) {
+  const isRead = useIsRead(item);
+  return (
+    <ListText
+      testID="headline-title"
+      variant={variant}
+      tone={isRead ? 'muted-foreground' : 'foreground'}
+      style={isRead && { fontFamily: FONTS.medium }}
+      numberOfLines={MAX_TITLE_LINES}
+    >
+      {searchTerms
+        ? splitTitleByMatches(item.title, searchTerms).map(({ text, isMatch }, index) =>
+            isMatch ? (
+              <Text key={index} testID="search-match" className="bg-accent-muted text-accent">
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )
+        : item.title}
+    </ListText>
+  );
+}
+
+export function RelativeTime({ time, prefix = '' }: { time: string; prefix?: string }) {
+  const text = useClockText((now) => formatRelativeTime(time, now));
+  return (
+    <ListText variant="metadata" tone="muted-foreground" numberOfLines={1} className="shrink-0">
+      {prefix + text}
+    </ListText>
+  );
+}
+
+/** The source's logo and name, and the item's age. */
+export function HeadlineByline({ item }: { item: FeedItem }) {
+  const { sourceName } = toHeadline(item, useSource(item.sourceId));
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <SourceLogo sourceId={item.sourceId} fallbackName={sourceName} size={18} />
+      <ListText testID="headline-source" variant="metadataBold" numberOfLines={1} className="shrink">
+        {sourceName}
+      </ListText>
+      <RelativeTime time={item.publishedAt} prefix="· " />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { FeedFilter } from '../domain/feedOrder';
+import {
+  filterSources,
+  getListedSources,
+  partitionFavorites,
+  sortSources,
+  type SourceQuery,
+} from '../domain/sourceList';
+import { selectSourceHealth } from '../store/selectors';
+import type { Source } from '../types/source';
+import { useAppState, useSetting, useUserData } from './useAppContext';
+
+const NO_READ_COUNTS = {};
+
+export function useAllSources(): Source[] {
+  return useStore(useAppState().sourceIndex, ({ sources }) => sources);
+}
+
+export function useSource(sourceId: string | undefined): Source | undefined {
+  return useStore(useAppState().sourceIndex, ({ sourceById }) => sourceById.get(sourceId ?? ''));
+}
+
+export function useSourceHealth(source: Source) {
+  return useStore(useAppState().refreshLog, (refreshLog) => selectSourceHealth(refreshLog, source));
+}
+
+export function useIsSourceHidden(sourceId: string): boolean {
+  return useUserData(({ hiddenSourceIds }) => hiddenSourceIds.includes(sourceId));
+}
+
+export function useListedSources(): Source[] {
+  const sources = useAllSources();
+  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  return useMemo(() => getListedSources(sources, favoriteIds), [sources, favoriteIds]);
+}
+
+export function useFeedFilter(): FeedFilter {
+  const sources = useAllSources();
+  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  const hiddenSourceIds = useUserData((userData) => userData.hiddenSourceIds);
+  const mutedWords = useUserData((userData) => userData.mutedWords);
+  return useMemo(
+    () => ({ sources, favoriteIds, hiddenSourceIds, mutedWords }),
+    [sources, favoriteIds, hiddenSourceIds, mutedWords],
+  );
+}
+
+/** The Newspapers tab's rows. Favorites form their own group only in the custom order. */
+export function useSourceList({ text, category }: SourceQuery) {
+  const sources = useAllSources();
+  const sortMode = useSetting('sortMode');
+  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  const readCounts = useUserData((userData) => (sortMode === 'mostRead' ? userData.readCounts : NO_READ_COUNTS));
+  const sortedSources = useMemo(() => sortSources(sources, sortMode, readCounts), [sources, sortMode, readCounts]);
+
+  return useMemo(() => {
+    const listedSources = getListedSources(sortedSources, favoriteIds);
+    const matchingSources = filterSources(listedSources, { text, category });
+    return {
+      ...partitionFavorites(matchingSources, sortMode === 'custom' ? favoriteIds : []),
+      sourceCount: listedSources.length,
+      favoriteCount: listedSources.filter(({ id }) => favoriteIds.includes(id)).length,
+    };
+  }, [sortedSources, favoriteIds, sortMode, text, category]);
+}
