@@ -34,9 +34,12 @@ function getCyclicElement<Element>(elements: readonly Element[], index: number):
 /** Returns older articles for the source at `rank` among `sourceCount` sources of one category. */
 export function createArchive(category: string, rank: number, sourceCount: number, startTime: number): MockArticle[] {
   const headlines = HEADLINES.filter((headline) => headline.category === category);
+  // A stride with no factor in common with the headline count gives each round another headline and topic.
+  let stride = sourceCount;
+  while ([2, 3, 5].some((factor) => stride % factor === 0)) stride += 1;
+
   return Array.from({ length: ARTICLES_PER_FEED }, (_, round) => {
-    // An odd stride changes the topic from one round to the next.
-    const position = round * (sourceCount | 1) + rank;
+    const position = round * stride + rank;
     const { title, imageName } = getCyclicElement(headlines, position);
     const cycleCount = 1 + Math.floor(position / headlines.length);
     return { title, imageName, publishedAt: startTime - cycleCount * ARCHIVE_CYCLE_MS - position * SLOT_INTERVAL_MS };
@@ -49,29 +52,26 @@ export function createTimeline(sources: readonly MockSource[], startTime: number
     const peers = sources.filter(({ category }) => category === source.category);
     const rank = peers.indexOf(source);
     const articles = createArchive(source.category, rank, peers.length, startTime);
-    const uniqueArticles = articles.filter(
-      ({ title }, index) => articles.findIndex((other) => other.title === title) === index,
-    );
-    return { source, articles: uniqueArticles, slotCost: 1 + rank / 8, usedCost: 0 };
+
+    return { source, articles, slotCost: 1 + rank / 6, usedCost: 0, lastImageName: '' };
   });
   const publisherKeysByImageName = new Map<string, string[]>();
-  let nextSlot = 1 - INITIAL_SLOT_COUNT;
+  let nextSlot = 1;
 
   function addArticle(sourceId: string, article: MockArticle): void {
     const feed = feeds.find(({ source }) => source.id === sourceId);
     if (!feed) throw new Error(`Unknown sourceId "${sourceId}"`);
-    feed.articles = [article, ...feed.articles.filter(({ title }) => title !== article.title)].slice(
-      0,
-      ARTICLES_PER_FEED,
-    );
+    feed.articles = [article, ...feed.articles.filter(({ title }) => title !== article.title)]
+      .sort((first, second) => second.publishedAt - first.publishedAt)
+      .slice(0, ARTICLES_PER_FEED);
   }
 
   function publishSlot(slot: number): void {
     const { title, imageName, category } = getCyclicElement(HEADLINES, -slot);
     // The wordings of one story are close together in a topic, and each needs its own publisher.
     const recentPublisherKeys = publisherKeysByImageName.get(imageName)?.slice(-11) ?? [];
-    const isRepeat = ({ source, articles }: (typeof feeds)[number]) =>
-      articles[0]?.imageName === imageName || recentPublisherKeys.includes(getPublisherKey(source.homepageUrl));
+    const isRepeat = ({ source, lastImageName }: (typeof feeds)[number]) =>
+      lastImageName === imageName || recentPublisherKeys.includes(getPublisherKey(source.homepageUrl));
     const getCost = (feed: (typeof feeds)[number]) => feed.usedCost + feed.slotCost + (isRepeat(feed) ? 100 : 0);
     const [feed] = feeds
       .filter(({ source }) => source.category === category)
@@ -79,6 +79,7 @@ export function createTimeline(sources: readonly MockSource[], startTime: number
     if (!feed) return;
 
     feed.usedCost += feed.slotCost;
+    feed.lastImageName = imageName;
     publisherKeysByImageName.set(imageName, [...recentPublisherKeys, getPublisherKey(feed.source.homepageUrl)]);
     addArticle(feed.source.id, { title, imageName, publishedAt: startTime + (slot - 2) * SLOT_INTERVAL_MS });
   }
@@ -88,6 +89,9 @@ export function createTimeline(sources: readonly MockSource[], startTime: number
     for (; startTime + nextSlot * SLOT_INTERVAL_MS <= now; nextSlot += 1) publishSlot(nextSlot);
     return feeds.find(({ source }) => source.id === sourceId)?.articles ?? [];
   }
+
+  // Newest first, so that the largest papers get the first screen.
+  for (let slot = 0; slot > -INITIAL_SLOT_COUNT; slot -= 1) publishSlot(slot);
 
   return { getArticles, addArticle };
 }

@@ -3,7 +3,7 @@ import { type Backup, BACKUP_FORMAT_VERSION, type BackupError, backupSchema } fr
 import type { PickedFile } from '../types/services';
 import type { UserData } from '../types/userData';
 import { formatIsoDate } from '../utils/dateFormat';
-import { decodeText, isRecord, parseJson } from '../utils/json';
+import { decodeText, isRecord } from '../utils/json';
 import { toSource } from './sourceList';
 
 export type BackupReadResult = { backup: Backup; error?: undefined } | { backup?: undefined; error: BackupError };
@@ -38,10 +38,12 @@ export function serializeBackup(userData: UserData, now: number): string {
 }
 
 export function parseBackup(bytes: Uint8Array): BackupReadResult {
-  const text = decodeText(bytes).trim();
-  const json = parseJson(text);
-  // U+FFFD marks bytes of a legacy encoding, which would restore names with their Turkish letters destroyed.
-  if (json === undefined || text.includes('\ufffd')) return { error: 'damaged' };
+  let json: unknown;
+  try {
+    json = JSON.parse(decodeText(bytes));
+  } catch {
+    return { error: 'damaged' };
+  }
   if (!isRecord(json) || !('formatVersion' in json)) return { error: 'otherApp' };
   if (json.formatVersion !== BACKUP_FORMAT_VERSION) return { error: 'unknownVersion' };
   if (!('favorites' in json) && !('customSources' in json)) return { error: 'otherApp' };

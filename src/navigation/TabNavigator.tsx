@@ -25,7 +25,6 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette['muted-foreground'],

@@ -1,15 +1,16 @@
 import { useCallback, useEffect } from 'react';
+import { NoHeadlinesStatus } from '../components/feed/EmptyFeedStatus';
 import { FeedSkeleton } from '../components/feed/FeedSkeleton';
 import { HeadlineCard } from '../components/feed/HeadlineCard';
 import { FavoriteButton } from '../components/source/FavoriteButton';
 import { SourceOptions } from '../components/source/SourceOptions';
 import { SourceSummary } from '../components/source/SourceSummary';
 import { AppList } from '../components/ui/AppList';
-import { NewspaperIcon, RssIcon } from '../components/ui/icons';
+import { RssIcon } from '../components/ui/icons';
 import { Screen, StackHeader } from '../components/ui/Screen';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatusView } from '../components/ui/StatusView';
-import { FEED_MESSAGES } from '../config/strings/messages';
+
 import { useActions } from '../hooks/useAppContext';
 import { useIsOnline } from '../hooks/useDevice';
 import { useSourceItems } from '../hooks/useHeadlines';
@@ -30,7 +31,7 @@ function NoSourceItems({ source }: { source: Source }) {
       />
     );
   }
-  return isOnline && !health ? <FeedSkeleton /> : <StatusView icon={NewspaperIcon} description={FEED_MESSAGES.empty} />;
+  return isOnline && !health ? <FeedSkeleton /> : <NoHeadlinesStatus />;
 }
 
 function SourceDetail({ source }: { source: Source }) {

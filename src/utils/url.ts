@@ -11,7 +11,9 @@ export function hasHttpScheme(url: string): boolean {
 export function resolveHttpUrl(url: string, baseUrl?: string): string | null {
   if (url === '' || url.length > MAX_URL_LENGTH) return null;
   try {
-    const { href } = hasHttpScheme(url) ? new URL(url) : new URL(url, baseUrl);
+    // Feeds write "www.example.com/1" for an absolute URL, never for a relative path.
+    const reference = /^www\./i.test(url) ? `https://${url}` : url;
+    const { href } = hasHttpScheme(reference) ? new URL(reference) : new URL(reference, baseUrl);
     return hasHttpScheme(href) && href.length <= MAX_URL_LENGTH ? href : null;
   } catch {
     return null;

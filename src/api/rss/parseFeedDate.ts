@@ -20,6 +20,8 @@ const ZONE_OFFSET_HOURS = new Map(Object.entries({
 const TIME_PATTERN =
   /(?:^|[\st,-])(\d{1,2})(?::|\.(?=\d\d(?:\.\d\d)?$))(\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)?\s*(?:(am|pm|oo|os)\b)?\s*([a-z]{1,4}\b)?\s*(?:([+-])(\d\d?):?(\d\d)?)?/;
 
+const COMPACT_ISO_PATTERN = /^(\d{4})(\d\d)(\d\d)t?(\d\d)(\d\d)(\d\d)/;
+
 interface CalendarDate {
   year: number;
   month: number;
@@ -36,12 +38,13 @@ function parseCalendarDate(text: string): CalendarDate | null {
 
   if (monthIndex !== undefined) {
     const month = (monthIndex % 12) + 1;
-    return isYearFirst ? { year: first, month, day: second } : { year: second, month, day: first };
+    return isYearFirst ? { year: first, month, day: second } : { year: expandYear(second), month, day: first };
   }
   if (numberTexts.length !== 3) return null;
   if (isYearFirst) return { year: first, month: second, day: third };
   // Numeric dates are day-first unless only the month-first reading is a date.
-  return second > 12 ? { year: third, month: first, day: second } : { year: third, month: second, day: first };
+  const year = expandYear(third);
+  return second > 12 ? { year, month: first, day: second } : { year, month: second, day: first };
 }
 
 function expandYear(year: number): number {
@@ -71,6 +74,7 @@ export function parseFeedDate(rawText: string, utcOffsetMinutes?: number): strin
   if (rawText.length > MAX_DATE_LENGTH) return null;
   const text = foldText(rawText.normalize('NFC'))
     .replace(/\(.*\)/, '')
+    .replace(COMPACT_ISO_PATTERN, '$1-$2-$3t$4:$5:$6')
     .trim();
   if (/^\d{10}$/.test(text)) return new Date(Number(text) * SECOND_MS).toISOString();
   if (/^\d{13}$/.test(text)) return new Date(Number(text)).toISOString();
@@ -80,7 +84,7 @@ export function parseFeedDate(rawText: string, utcOffsetMinutes?: number): strin
   const date = parseCalendarDate(timeMatch ? text.replace(timeMatch[0], ` ${timeMatch[6] ?? ''} `) : text);
   if (!date) return null;
 
-  const year = expandYear(date.year);
+  const { year } = date;
   const midnight = new Date(Date.UTC(year, date.month - 1, date.day));
   const isRealDate = midnight.getUTCMonth() === date.month - 1 && midnight.getUTCDate() === date.day;
   const timeOfDayMs = getTimeOfDayMs(timeMatch?.slice(1, 6) ?? []);

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
-import { FEED_MESSAGES } from '../../config/strings/messages';
+
 import type { FeedRow } from '../../domain/feedRows';
 import { useFeedRows } from '../../hooks/useFeedRows';
 import { useManualFeedRefresh } from '../../hooks/useRefresh';
@@ -13,10 +13,10 @@ import { AppList } from '../ui/AppList';
 import { Button } from '../ui/Button';
 import { CategoryFilter } from '../ui/CategoryChips';
 import { Icon } from '../ui/Icon';
-import { ArrowUpIcon, NewspaperIcon, StarIcon } from '../ui/icons';
+import { ArrowUpIcon, StarIcon } from '../ui/icons';
 import { SectionLabel } from '../ui/SectionLabel';
-import { StatusView } from '../ui/StatusView';
-import { EmptyFeedStatus } from './EmptyFeedStatus';
+
+import { EmptyFeedStatus, NoHeadlinesStatus } from './EmptyFeedStatus';
 import { FavoritesHint } from './FavoritesHint';
 import { FeedBanners } from './FeedBanners';
 import { HeadlineCard } from './HeadlineCard';
@@ -97,7 +97,7 @@ export function FeedList() {
           pullToRefresh={{ ...manualRefresh, startRefresh }}
           ListEmptyComponent={
             <EmptyFeedStatus onRetry={startRefresh}>
-              <StatusView icon={NewspaperIcon} description={FEED_MESSAGES.empty} />
+              <NoHeadlinesStatus />
             </EmptyFeedStatus>
           }
         />

@@ -9,7 +9,7 @@ function Chip({ label, isSelected, onPress }: { label: string; isSelected: boole
     <Pressable role="radio" aria-checked={isSelected} onPress={onPress} className="py-1 active:opacity-70">
       <View
         className={clsx(
-          'min-h-9 justify-center rounded-full border px-3',
+          'min-h-9 justify-center rounded-full border px-2.5',
           isSelected ? 'border-accent bg-accent' : 'border-border bg-card',
         )}
       >

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { ColorToken } from '../../config/theme';
 import { usePalette } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -53,24 +54,35 @@ export function MenuRow({ onPress, isDisabled, accessory, ...content }: MenuRowP
   );
 }
 
+const THUMB_TRAVEL = 20;
+const THUMB_DURATION_MS = 140;
+
+function SwitchIndicator({ isOn }: { isOn: boolean }) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }) }],
+  }));
+  return (
+    <View className={`h-[31px] w-[51px] rounded-full p-0.5 ${isOn ? 'bg-accent' : 'bg-switch-track'}`}>
+      <Animated.View style={[{ width: 27, height: 27, borderRadius: 14, backgroundColor: '#FFFFFF' }, thumbStyle]} />
+    </View>
+  );
+}
+
+/** The whole row is the switch, which makes a larger target than the platform's control. */
 export function SwitchRow({
   value,
   onChange,
   ...content
 }: RowContentProps & { value: boolean; onChange: (value: boolean) => void }) {
-  const palette = usePalette();
   return (
-    <View className={ROW_CLASS}>
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className={`${ROW_CLASS} active:bg-muted`}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        value={value}
-        onValueChange={onChange}
-        hitSlop={10}
-        trackColor={{ false: palette['switch-track'], true: palette.accent }}
-        thumbColor="#FFFFFF"
-        ios_backgroundColor={palette['switch-track']}
-      />
-    </View>
+      <SwitchIndicator isOn={value} />
+    </Pressable>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 interface StatusViewProps {
   icon: LucideIcon;
   title?: string;
-  description: string;
+  description: ReactNode;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }

@@ -31,7 +31,7 @@ export const MUTED_WORD_ERRORS = {
 
 export const FEED_MESSAGES = {
   offline: 'Çevrimdışı – kayıtlı başlıklar',
-  empty: 'Henüz başlık yok. Yenilemek için aşağı çekin.',
+
   loadFailed: 'Haberler yüklenemedi',
   retry: 'Yeniden dene',
 };
