@@ -6,6 +6,7 @@ import { createAppStores } from '../src/store/createAppStores';
 import { createBrowserServices } from './browserServices';
 import { createPhoneServices } from './phoneServices';
 import { FakeAdService, SampleAd } from './standIns/FakeAdService';
+import { keepScreenLayout } from './standIns/keepScreenLayout';
 import { WidgetGallery } from './widgetGallery/WidgetGallery';
 
 const isBrowser = Platform.OS === 'web';
@@ -23,5 +24,8 @@ function DevelopmentApp() {
   );
 }
 
-if (!isBrowser) registerHeadlessTasks(stores);
+// The UI benchmark times the stored feed from this mark.
+performance.mark('firstRender');
+if (isBrowser) keepScreenLayout();
+else registerHeadlessTasks(stores);
 registerRootComponent(query.has('widgets') ? WidgetGallery : DevelopmentApp);

@@ -6,7 +6,10 @@ runMain(async () => {
   const server = await startPreviewServer();
   const browser = await launchChromium();
   const page = await browser.newPage({ viewport: { width: 2400, height: 820 }, deviceScaleFactor: 2 });
-  await page.goto(`${server.origin}/?widgets`, { waitUntil: 'networkidle' });
+  await page.goto(`${server.origin}/?widgets`);
+  await page.waitForFunction(
+    () => document.images.length > 0 && [...document.images].every(({ naturalWidth }) => naturalWidth > 0),
+  );
   await page.screenshot({ path: 'build/screenshots/widgets.png', scale: 'css' });
 
   await page.addStyleTag({ content: '#gallery { background: none !important }' });

@@ -21,9 +21,9 @@ function createLocalPaper(url: string): MockSource {
 }
 
 /** The content of every publisher: invented articles, or the files of `feedDirectory`. */
-export function createPublishers(feedDirectory?: string) {
+export function createPublishers(feedDirectory?: string, catalog = catalogManifestSchema.parse(bundledManifest)) {
   const startTime = Date.now();
-  const catalog = catalogManifestSchema.parse(bundledManifest);
+
   const captured = feedDirectory ? assignCapturedFeeds(readCapturedFeeds(feedDirectory), catalog.sources) : null;
   const manifest: CatalogManifest = captured
     ? { ...catalog, version: catalog.version + 1, sources: [...catalog.sources, ...captured.additionalSources] }

@@ -3,6 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import sirv from 'sirv';
+import type { CatalogManifest } from '../../src/types/source';
 import { getErrorMessage } from '../../src/utils/errors';
 import { isHttpUrl } from '../../src/utils/url';
 import { MOCK_CATALOG_URL } from '../mockRouting';
@@ -17,6 +18,8 @@ export interface MockServerOptions {
   feedDirectory?: string;
   /** Also serves this exported browser preview, from the same origin. */
   previewDirectory?: string;
+  /** Replaces the bundled catalog as the list of publishers and as the served manifest. */
+  catalog?: CatalogManifest;
   latencyMs?: number;
 }
 
@@ -45,9 +48,10 @@ export async function startMockServer({
   host,
   feedDirectory,
   previewDirectory,
+  catalog,
   latencyMs = 0,
 }: MockServerOptions = {}) {
-  const publishers = createPublishers(feedDirectory);
+  const publishers = createPublishers(feedDirectory, catalog);
   const servePreview = previewDirectory ? sirv(previewDirectory) : null;
   const behaviorBySourceId = new Map<string, SourceBehavior>();
   let defaultBehavior: SourceBehavior = {};

@@ -1,12 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 
+const REFRESH_TIMEOUT_MS = 300_000;
+
 /** Screens below the top of the stack stay in the document, so locators are limited to visible elements. */
 export function getVisible(locator: Locator): Locator {
   return locator.filter({ visible: true });
 }
 
-export function getHeadlines(page: Page): Locator {
-  return getVisible(page.getByTestId('headline'));
+/** FlashList recycles rows, so document order is not screen order. */
+export async function getFirstHeadlineTitle(page: Page): Promise<Locator> {
+  const titles = page.getByTestId('feed-list').getByTestId('headline-title');
+  await titles.first().waitFor();
+  const tops = await titles.evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().top));
+  return titles.nth(tops.indexOf(Math.min(...tops)));
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -22,9 +28,20 @@ export async function goBack(page: Page): Promise<void> {
 }
 
 export async function waitForRefresh(page: Page): Promise<void> {
-  await getVisible(page.getByText(/güncellendi/))
+  await getVisible(page.getByText(/önce güncellendi/))
     .first()
-    .waitFor({ timeout: 60_000 });
+    .waitFor({ timeout: REFRESH_TIMEOUT_MS });
+}
+
+/** Presses the active tab, which refreshes a feed that is at its top. */
+export async function startRefresh(page: Page): Promise<void> {
+  await openTab(page, 'Son Dakika');
+  await page.getByText('Gazeteler taranıyor').waitFor();
+}
+
+export async function refreshFeed(page: Page): Promise<void> {
+  await startRefresh(page);
+  await waitForRefresh(page);
 }
 
 export async function openSourceDetail(page: Page, name: string): Promise<void> {

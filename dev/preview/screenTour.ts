@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { MockServer } from '../mockServer/startMockServer';
 import {
-  getHeadlines,
+  getFirstHeadlineTitle,
+  startRefresh,
   getVisible,
   goBack,
   openSourceDetail,
@@ -56,12 +57,10 @@ async function visitReading({ page, server, visit }: Tour): Promise<void> {
   await pressButton(page, 'Kaydedilenler');
   await visit('bookmarks-empty');
   await goBack(page);
-  await getHeadlines(page)
-    .nth(1)
-    .click({ delay: 700, position: { x: 30, y: 20 } });
+  await (await getFirstHeadlineTitle(page)).click({ delay: 700 });
   await visit('headline-menu');
   await pressButton(page, /^Kaydet$/);
-  await getHeadlines(page).first().getByTestId('headline-title').click();
+  await (await getFirstHeadlineTitle(page)).click();
   await visit('article');
   await pressButton(page, /^Kapat$/);
   await pressButton(page, 'Kaydedilenler');
@@ -78,7 +77,7 @@ async function visitReading({ page, server, visit }: Tour): Promise<void> {
 
   await page.context().setOffline(true);
   await visit('feed-offline');
-  await getHeadlines(page).nth(1).getByTestId('headline-title').click();
+  await (await getFirstHeadlineTitle(page)).click();
   await visit('article-offline');
   await pressButton(page, /^Kapat$/);
   await page.context().setOffline(false);
@@ -94,11 +93,8 @@ async function visitReading({ page, server, visit }: Tour): Promise<void> {
   await openTab(page, 'Son Dakika');
   server.setDefaultBehavior({ delayMs: 40 });
   server.publishHeadline('sabah', 'Şehir merkezinde yeni park hizmete açıldı');
-  await page
-    .getByTestId('feed-list')
-    .evaluate((list) => list.querySelectorAll('div').forEach((element) => element.scrollTo(0, 0)));
-  await openTab(page, 'Son Dakika');
-  await getHeadlines(page).first().hover();
+  await startRefresh(page);
+  await page.getByTestId('feed-list').hover();
   await page.mouse.wheel(0, 420);
   await waitForRefresh(page);
   await visit('feed-scrolled');

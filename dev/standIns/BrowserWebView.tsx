@@ -1,4 +1,4 @@
-import { type SyntheticEvent, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { type SyntheticEvent, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { WebViewErrorEvent, WebViewNavigation, WebViewProgressEvent } from 'react-native-webview/lib/WebViewTypes';
 import type { AppWebViewProps } from '../../src/types/services';
 import { getBrowserMockOrigin } from '../browserMockOrigin';
@@ -13,8 +13,8 @@ export function BrowserWebView({
   onNavigationStateChange,
   onError,
 }: AppWebViewProps) {
+  const frameRef = useRef<HTMLIFrameElement>(null);
   const [history, setHistory] = useState({ urls: [source.uri], index: 0 });
-  const [html, setHtml] = useState('');
   const url = history.urls[history.index] ?? source.uri;
 
   useImperativeHandle(ref, () => ({
@@ -34,7 +34,8 @@ export function BrowserWebView({
     reportProgress(0.6);
     try {
       const response = await fetch(toMockPageUrl(origin, url, contentMode === 'desktop'), { signal });
-      setHtml((await response.text()).replace('<head>', `<head><base href="${origin}">`));
+      const html = await response.text();
+      frameRef.current?.setAttribute('srcdoc', html.replace('<head>', `<head><base href="${origin}">`));
       reportProgress(1);
     } catch {
       if (!signal.aborted) onError?.({ nativeEvent: { url }, preventDefault: () => {} } as WebViewErrorEvent);
@@ -61,8 +62,8 @@ export function BrowserWebView({
 
   return (
     <iframe
+      ref={frameRef}
       title="Haber sayfası"
-      srcDoc={html}
       onLoad={interceptLinks}
       style={{ flex: 1, width: '100%', border: 0, background: '#fff' }}
     />

@@ -21,6 +21,7 @@ function toCss(style: PrimitiveProps['style'] = {}): CSSProperties {
     flexDirection: 'column',
     flexShrink: 0,
     boxSizing: 'border-box',
+    lineHeight: 'normal',
     ...Object.fromEntries(entries),
   };
 }

@@ -40,9 +40,8 @@ function EmptyWidget({ palette }: { palette: Palette }) {
   );
 }
 
-/** The widget is a bitmap that stays for hours, so it shows a clock time and not an age. */
-function WidgetHeader({ writtenAt, palette }: { writtenAt: number; palette: Palette }) {
-  const time = formatClockTime(writtenAt, Date.now());
+/** The widget is a bitmap that stays for hours, so `time` is a clock time and not an age. */
+function WidgetHeader({ time, palette }: { time: string; palette: Palette }) {
   return (
     <FlexWidget
       clickAction="OPEN_APP"
@@ -69,7 +68,7 @@ function WidgetHeader({ writtenAt, palette }: { writtenAt: number; palette: Pale
   );
 }
 
-function NewsWidget({ snapshot, theme }: { snapshot: WidgetSnapshot | null; theme: WidgetTheme }) {
+function NewsWidget({ snapshot, now, theme }: { snapshot: WidgetSnapshot | null; now: number; theme: WidgetTheme }) {
   if (!snapshot || snapshot.items.length === 0) return <EmptyWidget palette={theme.palette} />;
   const { rowCount, columnCount } = theme.layout;
   const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
@@ -78,7 +77,7 @@ function NewsWidget({ snapshot, theme }: { snapshot: WidgetSnapshot | null; them
 
   return (
     <FlexWidget style={{ ...CARD_STYLE, backgroundColor: theme.palette.card }}>
-      <WidgetHeader writtenAt={snapshot.writtenAt} palette={theme.palette} />
+      <WidgetHeader time={formatClockTime(snapshot.writtenAt, now)} palette={theme.palette} />
       {rows.map((items, rowIndex) => (
         <FlexWidget key={rowIndex} style={{ flex: 1, height: 0, width: 'match_parent', flexDirection: 'row' }}>
           {items.map((item, columnIndex) => (
@@ -97,8 +96,9 @@ export function renderNewsWidget(
   getThumbnailUri: WidgetTheme['getThumbnailUri'],
 ) {
   const layout = getWidgetLayout(widgetInfo);
+  const now = Date.now();
   return {
-    light: <NewsWidget snapshot={snapshot} theme={{ layout, getThumbnailUri, palette: PALETTES.light }} />,
-    dark: <NewsWidget snapshot={snapshot} theme={{ layout, getThumbnailUri, palette: PALETTES.dark }} />,
+    light: <NewsWidget snapshot={snapshot} now={now} theme={{ layout, getThumbnailUri, palette: PALETTES.light }} />,
+    dark: <NewsWidget snapshot={snapshot} now={now} theme={{ layout, getThumbnailUri, palette: PALETTES.dark }} />,
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import bundledManifest from '../../catalog/manifest.json';
 import { parseCatalogManifest } from '../../src/api/fetchCatalogManifest';
 import { createSource } from '../fakes/feeds';

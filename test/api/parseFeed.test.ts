@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RequestError } from '../../src/api/RequestError';
 import { createFeedParser, parseFeed } from '../../src/api/rss/parseFeed';
 import { createFeedXml, createNumberedItems, createRss, getTitles } from '../fakes/feeds';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseBackup, readBackupFile, serializeBackup } from '../../src/domain/backupFile';
 import { mergeWithBackup, replaceWithBackup } from '../../src/domain/backupRestore';
 import { CATEGORIES } from '../../src/types/source';

@@ -2,8 +2,10 @@ import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import bundledManifest from '../../catalog/manifest.json';
 import { toMockUrl } from '../../dev/mockRouting';
+import { listen } from '../../dev/mockServer/listen';
 import { startMockServer } from '../../dev/mockServer/startMockServer';
 import { createItem } from '../fakes/feeds';
 import { createManifest } from '../fakes/manifests';
@@ -21,7 +23,7 @@ function runScript(scriptName, ...scriptArguments) {
   return new Promise((resolve) => {
     execFile(
       process.execPath,
-      ['--import', 'tsx', `scripts/${scriptName}.ts`, ...scriptArguments],
+      ['--max-old-space-size=64', '--import', 'tsx', `scripts/${scriptName}.ts`, ...scriptArguments],
       (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
     );
   });
@@ -36,6 +38,17 @@ test('feed:inspect prints one JSON line per input, with items or an error', asyn
     .map((line) => JSON.parse(line));
   expect(feedLine.items).toHaveLength(2);
   expect(errorLine).toEqual({ input: 'package.json', error: expect.stringContaining('Not a feed') });
+});
+
+test('feed:inspect refuses a gzip body of 100 MB within its 64 MB heap', async () => {
+  const body = gzipSync(Buffer.concat([Buffer.from('<rss><item><title>'), Buffer.alloc(100e6, 'a')]), { level: 1 });
+  const server = await listen((_request, response) =>
+    response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(body),
+  );
+
+  const { stdout } = await runScript('inspectFeed', server.origin).finally(server.close);
+
+  expect(JSON.parse(stdout).error).toContain('exceeds 2097152 bytes');
 });
 
 test('stories:cluster prints id arrays', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '../../src/config/limits';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { createSource } from '../fakes/feeds';

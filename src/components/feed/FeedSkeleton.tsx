@@ -22,7 +22,7 @@ export function FeedSkeleton({ hasFeaturedCard = false }: { hasFeaturedCard?: bo
   useEffect(() => opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Haberler yükleniyor" style={pulseStyle}>
+    <Animated.View accessible tabIndex={0} role="progressbar" aria-label="Haberler yükleniyor" style={pulseStyle}>
       {hasFeaturedCard && (
         <View className={SKELETON_CARD_CLASS}>
           <View className="aspect-[2/1] w-full bg-muted" />

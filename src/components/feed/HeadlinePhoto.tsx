@@ -17,7 +17,7 @@ function usePhoto(imageUrl: string | null) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   if (imageUrl === null || imageUrl === failedUrl) return null;
   return {
-    alt: '',
+    accessibilityLabel: '',
     source: resolveImageUrl(imageUrl),
     recyclingKey: imageUrl,
     cachePolicy: 'memory-disk',

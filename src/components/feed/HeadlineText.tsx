@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 import { FONTS } from '../../config/theme';
-import { splitTitleByMatches } from '../../domain/headlineSearch';
 import { toHeadline } from '../../domain/feedItems';
+import { splitTitleByMatches } from '../../domain/headlineSearch';
 import { useClockText } from '../../hooks/useDevice';
 import { useIsRead } from '../../hooks/useHeadlines';
 import { useSource } from '../../hooks/useSources';

@@ -38,7 +38,6 @@ export function SourceLogo({ sourceId, fallbackName = '', size }: SourceLogoProp
       )}
       {logoUrl && (
         <Image
-          alt=""
           source={resolveImageUrl(logoUrl)}
           recyclingKey={logoUrl}
           cachePolicy="memory-disk"
