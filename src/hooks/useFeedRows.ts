@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+
 import { buildFeedRows, countNewHeadlines } from '../domain/feedRows';
 import type { FeedSnapshot } from '../types/feed';
 import type { Category } from '../types/source';
-import { useAppState, useUserData } from './useAppContext';
+import { useUserData } from './useAppContext';
+import { useFeedSnapshot } from './useHeadlines';
 import { useFeedFilter } from './useSources';
 
 /** The feed's rows. While a snapshot is pinned, newer headlines are only counted. */
 export function useFeedRows(category: Category | null) {
-  const latestSnapshot = useStore(useAppState().feedSnapshot);
+  const latestSnapshot = useFeedSnapshot();
   const filter = useFeedFilter();
-  const hasFavoritesHint = useUserData(
-    (userData) => userData.favoriteIds.length === 0 && !userData.isFavoritesHintDismissed,
-  );
+  const hasFavoritesHint =
+    !useUserData((userData) => userData.isFavoritesHintDismissed) && filter.favoriteIds.length === 0;
   const [pinnedSnapshot, setPinnedSnapshot] = useState<FeedSnapshot | null>(null);
 
   const view = useMemo(() => ({ filter, category, hasFavoritesHint }), [filter, category, hasFavoritesHint]);

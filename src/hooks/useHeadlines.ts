@@ -2,12 +2,19 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getSourceItems } from '../domain/feedItems';
 import { buildStories, rankTopStories } from '../domain/stories/buildStories';
-import type { FeedItem, Story } from '../types/feed';
+import type { FeedItem, FeedSnapshot, Story } from '../types/feed';
 import { hashToId } from '../utils/hash';
 import { useAppState, useUserData } from './useAppContext';
+import { useDeferredStore } from './useDeferredStore';
 import { useFeedFilter, useListedSources } from './useSources';
 
 const NO_ITEMS: FeedItem[] = [];
+
+const selectSnapshot = (snapshot: FeedSnapshot) => snapshot;
+
+export function useFeedSnapshot(): FeedSnapshot {
+  return useDeferredStore(useAppState().feedSnapshot, selectSnapshot);
+}
 
 /** Read state follows the link, so a story read in one section feed is dimmed in the others too. */
 export function useIsRead({ link }: FeedItem): boolean {
@@ -29,15 +36,15 @@ export function useSourceItems(sourceId: string): FeedItem[] {
 
 /** Every stored item of the listed sources. */
 export function useStoredItems(): FeedItem[] {
-  const itemsBySourceId = useStore(useAppState().feedSnapshot, (snapshot) => snapshot.itemsBySourceId);
+  const { itemsBySourceId } = useFeedSnapshot();
   const sources = useListedSources();
   return useMemo(() => getSourceItems(itemsBySourceId, sources), [itemsBySourceId, sources]);
 }
 
 /** The ranking uses the time of the last data change, so that rows do not move as the clock ticks. */
 export function useTopStories(): Story[] {
-  const { feedSnapshot, clock } = useAppState();
-  const snapshot = useStore(feedSnapshot);
+  const { clock } = useAppState();
+  const snapshot = useFeedSnapshot();
   const filter = useFeedFilter();
   return useMemo(
     () => rankTopStories(buildStories(snapshot, filter).stories, clock.getState().now),

@@ -10,11 +10,19 @@ import {
 } from '../domain/sourceList';
 import { selectSourceHealth } from '../store/selectors';
 import type { Source } from '../types/source';
+import type { UserData } from '../types/userData';
 import { useAppState, useSetting, useUserData } from './useAppContext';
+import { useDeferredStore } from './useDeferredStore';
 
 const NO_READ_COUNTS = {};
 
-export function useAllSources(): Source[] {
+const selectFavoriteIds = ({ favoriteIds }: UserData) => favoriteIds;
+
+function useFavoriteIds(): string[] {
+  return useDeferredStore(useAppState().userData, selectFavoriteIds);
+}
+
+function useAllSources(): Source[] {
   return useStore(useAppState().sourceIndex, ({ sources }) => sources);
 }
 
@@ -32,13 +40,13 @@ export function useIsSourceHidden(sourceId: string): boolean {
 
 export function useListedSources(): Source[] {
   const sources = useAllSources();
-  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  const favoriteIds = useFavoriteIds();
   return useMemo(() => getListedSources(sources, favoriteIds), [sources, favoriteIds]);
 }
 
 export function useFeedFilter(): FeedFilter {
   const sources = useAllSources();
-  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  const favoriteIds = useFavoriteIds();
   const hiddenSourceIds = useUserData((userData) => userData.hiddenSourceIds);
   const mutedWords = useUserData((userData) => userData.mutedWords);
   return useMemo(
@@ -51,7 +59,7 @@ export function useFeedFilter(): FeedFilter {
 export function useSourceList({ text, category }: SourceQuery) {
   const sources = useAllSources();
   const sortMode = useSetting('sortMode');
-  const favoriteIds = useUserData((userData) => userData.favoriteIds);
+  const favoriteIds = useFavoriteIds();
   const readCounts = useUserData((userData) => (sortMode === 'mostRead' ? userData.readCounts : NO_READ_COUNTS));
   const sortedSources = useMemo(() => sortSources(sources, sortMode, readCounts), [sources, sortMode, readCounts]);
 

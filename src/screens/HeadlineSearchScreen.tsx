@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { HeadlineCard } from '../components/feed/HeadlineCard';
 import { AppList } from '../components/ui/AppList';
@@ -15,11 +15,11 @@ import { getSearchTerms } from '../utils/turkishText';
 
 export function HeadlineSearchScreen() {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+
   const storedItems = useStoredItems();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const searchIndex = useMemo(() => buildSearchIndex(storedItems), [storedItems]);
-  const terms = useMemo(() => getSearchTerms(deferredQuery), [deferredQuery]);
+  const terms = useMemo(() => getSearchTerms(query), [query]);
   const results = useMemo(() => searchHeadlines(searchIndex, terms), [searchIndex, terms]);
 
   function changeQuery(newQuery: string): void {
@@ -32,7 +32,7 @@ export function HeadlineSearchScreen() {
       <View className="flex-row items-center gap-2.5 px-4 pb-1 pt-2.5">
         <BackButton />
         <View className="flex-1">
-          <SearchField label="Başlıklarda ara" value={query} onChange={changeQuery} autoFocus />
+          <SearchField label="Başlıklarda ara" onChange={changeQuery} autoFocus />
         </View>
       </View>
       <AppList

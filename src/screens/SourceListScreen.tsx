@@ -56,7 +56,7 @@ export function SourceListScreen() {
   useScrollToTop(listRef);
 
   function changeQuery(change: Partial<SourceQuery>): void {
-    setQuery({ ...query, ...change });
+    setQuery((currentQuery) => ({ ...currentQuery, ...change }));
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -76,7 +76,7 @@ export function SourceListScreen() {
         />
       </TabHeader>
       <View className="px-4 pb-2">
-        <SearchField label="Gazete ara" value={query.text} onChange={(text) => changeQuery({ text })} />
+        <SearchField label="Gazete ara" onChange={(text) => changeQuery({ text })} />
       </View>
       <CategoryFilter value={query.category} onChange={(category) => changeQuery({ category })} />
       <AppList

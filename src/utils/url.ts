@@ -20,7 +20,11 @@ export function resolveHttpUrl(url: string, baseUrl?: string): string | null {
   }
 }
 
+/** A URL with an ordinary host always parses. Hundreds are validated at launch, and the phone's URL parser is slow. */
+const ORDINARY_URL_PATTERN = /^https?:\/\/(?:[a-z0-9]+[.-])*[a-z0-9]+\.[a-z]{2,}(?:\/[!-~]*)?$/i;
+
 export function isHttpUrl(url: string): boolean {
+  if (url.length <= MAX_URL_LENGTH && ORDINARY_URL_PATTERN.test(url)) return true;
   return hasHttpScheme(url) && resolveHttpUrl(url) !== null;
 }
 

@@ -1,4 +1,5 @@
 import { impactAsync, selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
 import { Pressable } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { useActions, useServices } from '../../hooks/useAppContext';
@@ -18,7 +19,10 @@ interface FavoriteSourceListProps {
   onDraggingChange: (isDragging: boolean) => void;
 }
 
-export function FavoriteSourceList({ favorites, onDraggingChange }: FavoriteSourceListProps) {
+export function FavoriteSourceList({ favorites: listedFavorites, onDraggingChange }: FavoriteSourceListProps) {
+  // The list flickers unless a drop changes its data at once, and `listedFavorites` follows a moment later.
+  const [drop, setDrop] = useState<{ before: Source[]; after: Source[] } | null>(null);
+  const favorites = drop?.before === listedFavorites ? drop.after : listedFavorites;
   const { dragActivationDistance } = useServices();
   const { setFavoriteOrder } = useActions();
 
@@ -73,6 +77,7 @@ export function FavoriteSourceList({ favorites, onDraggingChange }: FavoriteSour
       onRelease={() => onDraggingChange(false)}
       onDragEnd={({ data }) => {
         onDraggingChange(false);
+        setDrop({ before: listedFavorites, after: data });
         setFavoriteOrder(data.map(({ id }) => id));
       }}
     />

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { startTransition, useOptimistic } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { CATEGORY_LABELS } from '../../config/strings/labels';
 import { CATEGORIES, type Category } from '../../types/source';
@@ -45,7 +46,7 @@ export function CategoryPicker(props: CategoryChipsProps) {
   );
 }
 
-/** A null value means every category. */
+/** A null value means every category. The chip changes at once, and the list follows in a transition. */
 export function CategoryFilter({
   value,
   onChange,
@@ -53,12 +54,20 @@ export function CategoryFilter({
   value: Category | null;
   onChange: (value: Category | null) => void;
 }) {
+  const [shownValue, setShownValue] = useOptimistic(value);
+
+  function selectCategory(category: Category | null): void {
+    startTransition(() => {
+      setShownValue(category);
+      onChange(category);
+    });
+  }
   return (
     <View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="radiogroup" aria-label="Kategori" className="flex-row gap-1.5 px-4 pb-1.5">
-          <Chip label="Tümü" isSelected={value === null} onPress={() => onChange(null)} />
-          <CategoryOptions value={value} onChange={onChange} />
+          <Chip label="Tümü" isSelected={shownValue === null} onPress={() => selectCategory(null)} />
+          <CategoryOptions value={shownValue} onChange={selectCategory} />
         </View>
       </ScrollView>
     </View>

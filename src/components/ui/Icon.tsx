@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorToken } from '../../config/theme';
 import { usePalette } from '../../hooks/useTheme';
 
@@ -9,7 +10,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, tone = 'foreground', isFilled = false }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, tone = 'foreground', isFilled = false }: IconProps) {
   const color = usePalette()[tone];
   return <Glyph size={size} color={color} fill={isFilled ? color : 'none'} />;
-}
+});

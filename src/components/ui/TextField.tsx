@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, startTransition, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS } from '../../config/theme';
 import { useActiveColorScheme, usePalette } from '../../hooks/useTheme';
@@ -96,19 +96,26 @@ export function TextField({ label, note, error, ...inputProps }: TextFieldProps)
 
 interface SearchFieldProps {
   label: string;
-  value: string;
+
   onChange: (value: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+/** The field holds its own text and reports it in a transition, so typing never waits for the results. */
+export function SearchField({ label, onChange, autoFocus }: SearchFieldProps) {
+  const [value, setValue] = useState('');
+
+  function changeValue(newValue: string): void {
+    setValue(newValue);
+    startTransition(() => onChange(newValue));
+  }
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
       placeholder={label}
       value={value}
-      onChangeText={onChange}
+      onChangeText={changeValue}
       autoFocus={autoFocus}
       autoCapitalize="none"
       enterKeyHint="search"
@@ -120,7 +127,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
             label="Aramayı temizle"
             variant="plain"
             tone="muted-foreground"
-            onPress={() => onChange('')}
+            onPress={() => changeValue('')}
           />
         )
       }

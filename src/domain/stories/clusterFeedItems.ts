@@ -13,7 +13,7 @@ const HALF_SIMILARITY_GAP_MS = 36 * HOUR_MS;
 /** Added to each document frequency, so that a word is not decisive merely because it occurs once. */
 const FREQUENCY_SMOOTHING = 10;
 /** Only the latest clusters of each term are candidates, which keeps the cost linear in the item count. */
-const MAX_CANDIDATES_PER_TERM = 24;
+const MAX_CANDIDATES_PER_TERM = 12;
 
 interface Cluster {
   itemIds: string[];

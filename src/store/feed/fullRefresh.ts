@@ -13,8 +13,8 @@ import type { FetchOutcome } from './sourceFetcher';
 
 /** The spinner ends after this many responses even if they did not fill a screen. */
 const MAX_FIRST_SCREEN_RESPONSES = 2 * MAX_CONCURRENT_REQUESTS;
-/** Each progress update renders the header, so only every nth response makes one. */
-const PROGRESS_STEP = 4;
+/** Each progress update renders the header and restarts a list render that is under way. */
+const PROGRESS_INTERVAL_MS = 500;
 
 export interface FeedRefresh {
   /** Resolves when the first screen is published, or the refresh ends. */
@@ -44,6 +44,7 @@ export function createFullRefresh({ state, services, fetcher, publisher, updateW
     const outcomes: FetchOutcome[] = [];
     let listedItemCount = 0;
     let isFirstScreenPublished = false;
+    let lastProgressTime = performance.now();
 
     // This second limit keeps the shared queue short, so a single source's refresh does not wait behind the feed.
     await pLimit(MAX_CONCURRENT_REQUESTS).map(queue, async (source) => {
@@ -52,8 +53,10 @@ export function createFullRefresh({ state, services, fetcher, publisher, updateW
       const completedCount = outcomes.push(outcome);
       listedItemCount += countListedItems(outcome);
 
-      if (completedCount % PROGRESS_STEP === 0)
+      if (performance.now() - lastProgressTime >= PROGRESS_INTERVAL_MS) {
+        lastProgressTime = performance.now();
         state.refresh.setState({ progress: { completedCount, totalCount: queue.length } });
+      }
       if (!isFirstScreenPublished && listedItemCount >= FIRST_SCREEN_ITEM_COUNT) {
         isFirstScreenPublished = true;
         publisher.publishAll();
