@@ -34,7 +34,7 @@ function createNativeProject(platform) {
 
 const nodeProject = {
   displayName: 'node',
-  testMatch: ['<rootDir>/test/{api,config,dev,domain,scripts,store}/**/*.test.ts'],
+  testMatch: ['<rootDir>/test/{api,config,dev,domain,scripts,store,utils}/**/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/propertySetup.js'],
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/dist/'],
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],

@@ -4,9 +4,9 @@ import { PALETTES } from './src/config/theme';
 export default {
   content: ['./src/**/*.{ts,tsx}', './dev/{standIns,widgetGallery}/*.tsx'],
   darkMode: 'class',
-  // React Native views need no reset, and Tailwind's would set about 50 variables on every element of the preview.
+  // React Native views need no CSS reset.
   corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declaration is not a module.
   presets: [require('nativewind/preset')],
   theme: {

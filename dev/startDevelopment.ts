@@ -13,7 +13,7 @@ runMain(async () => {
 
   console.log(`
 Mock newspapers: ${mockServer.origin} (${feedDirectory ?? 'invented headlines'})
-  Browser: open the "Web" address below (http://localhost:8081 by default) at phone width.
+  Browser: open http://localhost:8081 (or the port that Expo prints below) at phone width.
   Widgets: add ?widgets to that address.
   Phone:   open the development build (docs/release.md) on this network and scan the QR code.
   Ctrl-C stops everything.

@@ -37,17 +37,17 @@ async function captureProfile(
     deviceScaleFactor: 2,
   });
 
-  async function visit(stateName: string): Promise<void> {
+  async function visitState(stateName: string): Promise<void> {
     await page.waitForTimeout(SETTLE_DURATION_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${stateName}.png` });
   }
 
   await seedUserData(page, getTourUserData(textScale));
-  await runScreenTour({ page, server, visit });
+  await runScreenTour({ page, server, visitState });
   // The Newspapers tab normalizes its query while rendering, so this reaches the error boundary.
   await page.evaluate('String.prototype.normalize = undefined');
   await openTab(page, 'Gazeteler');
-  await visit('error-recovery');
+  await visitState('error-recovery');
 
   await page.close();
   await server.close();

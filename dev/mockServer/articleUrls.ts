@@ -2,7 +2,7 @@ import { hashToInteger } from '../../src/utils/hash';
 import { foldText } from '../../src/utils/turkishText';
 import type { MockArticle, MockSource } from './timeline';
 
-export function toSlug(title: string): string {
+function toSlug(title: string): string {
   return foldText(title)
     .replace(/[^a-z0-9]+/g, '-')
     .replace(/^-|-$/g, '');

@@ -38,6 +38,9 @@ export function assignCapturedFeeds(feeds: readonly CapturedFeed[], catalogSourc
     const publisherSources = catalogSources.filter(
       (source) => getPublisherKey(source.homepageUrl) === getPublisherKey(homepageUrl),
     );
+    // Undated items count as new, so an unlisted site's undated file would lead the feed.
+    if (publisherSources.length === 0 && !feed.items[0]?.publishedAt) continue;
+
     const freeSources = publisherSources.filter(({ id, rssUrl }) => rssUrl !== null && !feedBySourceId.has(id));
     let source = freeSources.find((candidate) => candidate.category === category || publisherSources.length === 1);
     if (!source) {

@@ -7,10 +7,10 @@ import type { CatalogManifest } from '../../src/types/source';
 import { getErrorMessage } from '../../src/utils/errors';
 import { isHttpUrl } from '../../src/utils/url';
 import { MOCK_CATALOG_URL } from '../mockRouting';
-import { listen } from './listen';
 import { createPublishers } from './publishers';
 import { renderPage } from './renderPage';
 import { renderPhoto } from './renderPhoto';
+import { startHttpServer } from './startHttpServer';
 
 export interface MockServerOptions {
   host?: string;
@@ -95,7 +95,7 @@ export async function startMockServer({
     else response.writeHead(404).end();
   }
 
-  const server = await listen((request, response) => {
+  const server = await startHttpServer((request, response) => {
     routeRequest(request, response).catch((error: unknown) => {
       console.error(`Mock server failed on ${request.url}: ${getErrorMessage(error)}`);
       response.destroy();

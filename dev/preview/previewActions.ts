@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+const STORAGE_KEY_PREFIX = 'dev-sample/';
 const REFRESH_TIMEOUT_MS = 300_000;
 
 /** Screens below the top of the stack stay in the document, so locators are limited to visible elements. */
@@ -60,10 +61,16 @@ export async function pickBackupFile(page: Page, content: string): Promise<void>
 /** Stores user data for the next load of the preview. Missing fields get their defaults. */
 export async function seedUserData(page: Page, data: object): Promise<void> {
   await page.addInitScript(
-    (text) => {
-      const key = 'dev-sample/user-data';
+    ({ key, text }) => {
       if (localStorage.getItem(key) === null) localStorage.setItem(key, text);
     },
-    JSON.stringify({ version: 1, data }),
+    { key: `${STORAGE_KEY_PREFIX}user-data`, text: JSON.stringify({ version: 1, data }) },
   );
+}
+
+/** Edits a stored record's JSON text, for the next load of the preview. */
+export async function updateStoredRecord(page: Page, name: string, editText: (text: string) => string): Promise<void> {
+  const key = STORAGE_KEY_PREFIX + name;
+  const text = editText(await page.evaluate((storageKey) => localStorage.getItem(storageKey) ?? '', key));
+  await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
 }

@@ -9,6 +9,7 @@ import {
   openTab,
   pickBackupFile,
   pressButton,
+  updateStoredRecord,
   waitForRefresh,
 } from './previewActions';
 
@@ -16,7 +17,7 @@ export interface Tour {
   page: Page;
   server: MockServer;
   /** Called once for each screen and state. */
-  visit(stateName: string): Promise<void>;
+  visitState(stateName: string): Promise<void>;
 }
 
 const SAMPLE_BACKUP = {
@@ -31,62 +32,62 @@ const SAMPLE_BACKUP = {
   mutedWords: ['transfer'],
 };
 
-async function visitFirstLaunch({ page, server, visit }: Tour): Promise<void> {
+async function visitFirstLaunch({ page, server, visitState }: Tour): Promise<void> {
   server.setDefaultBehavior({ delayMs: 5000 });
   await page.goto(server.origin);
   await page.getByRole('progressbar').waitFor();
-  await visit('feed-loading');
+  await visitState('feed-loading');
 
   server.setDefaultBehavior({ statusCode: 500 });
   await page.reload();
   await page.getByText('Haberler yüklenemedi').waitFor();
-  await visit('feed-failed');
+  await visitState('feed-failed');
   await page.context().setOffline(true);
-  await visit('feed-empty-offline');
+  await visitState('feed-empty-offline');
   await openTab(page, 'Öne Çıkanlar');
-  await visit('top-stories-empty-offline');
+  await visitState('top-stories-empty-offline');
   await openTab(page, 'Son Dakika');
 
   server.setDefaultBehavior({});
   await page.context().setOffline(false);
   await waitForRefresh(page);
-  await visit('feed');
+  await visitState('feed');
 }
 
-async function visitReading({ page, server, visit }: Tour): Promise<void> {
+async function visitReading({ page, server, visitState }: Tour): Promise<void> {
   await pressButton(page, 'Kaydedilenler');
-  await visit('bookmarks-empty');
+  await visitState('bookmarks-empty');
   await goBack(page);
   await (await getFirstHeadlineTitle(page)).click({ delay: 700 });
-  await visit('headline-menu');
+  await visitState('headline-menu');
   await pressButton(page, /^Kaydet$/);
   await (await getFirstHeadlineTitle(page)).click();
-  await visit('article');
+  await visitState('article');
   await pressButton(page, /^Kapat$/);
   await pressButton(page, 'Kaydedilenler');
-  await visit('bookmarks');
+  await visitState('bookmarks');
   await goBack(page);
 
   await pressButton(page, 'Başlıklarda ara');
-  await visit('search-start');
+  await visitState('search-start');
   await page.getByRole('searchbox').fill('yeni');
-  await visit('search-results');
+  await visitState('search-results');
   await page.getByRole('searchbox').fill('zzzz');
-  await visit('search-empty');
+  await visitState('search-empty');
   await goBack(page);
 
   await page.context().setOffline(true);
-  await visit('feed-offline');
+  await visitState('feed-offline');
   await (await getFirstHeadlineTitle(page)).click();
-  await visit('article-offline');
+  await visitState('article-offline');
   await pressButton(page, /^Kapat$/);
   await page.context().setOffline(false);
 
   await openTab(page, 'Öne Çıkanlar');
-  await visit('top-stories');
+  await visitState('top-stories');
   if ((await getVisible(page.getByTestId('story')).count()) > 0) {
     await page.getByTestId('story').first().click();
-    await visit('story-coverage');
+    await visitState('story-coverage');
     await goBack(page);
   }
 
@@ -97,16 +98,22 @@ async function visitReading({ page, server, visit }: Tour): Promise<void> {
   await page.getByTestId('feed-list').hover();
   await page.mouse.wheel(0, 420);
   await waitForRefresh(page);
-  await visit('feed-scrolled');
+  await visitState('feed-scrolled');
+
+  server.setDefaultBehavior({ statusCode: 500, delayMs: 10 });
+  await page.reload();
+  await startRefresh(page);
+  await page.getByText('Haberler yüklenemedi').waitFor();
+  await visitState('feed-failed-with-items');
   server.setDefaultBehavior({});
 }
 
-async function visitSources({ page, server, visit }: Tour): Promise<void> {
+async function visitSources({ page, server, visitState }: Tour): Promise<void> {
   await openTab(page, 'Gazeteler');
   for (const name of ['Hürriyet', 'Sabah', 'Milliyet']) await pressButton(page, `${name}: favorilere ekle`);
-  await visit('sources');
+  await visitState('sources');
   await pressButton(page, /^Sırala$/);
-  await visit('sources-sort');
+  await visitState('sources-sort');
   await page.getByRole('radio', { name: 'Özel' }).click();
   for (const [name, stateName] of [
     ['NTV', 'source-detail'],
@@ -114,78 +121,88 @@ async function visitSources({ page, server, visit }: Tour): Promise<void> {
     ['Karar', 'source-failing'],
   ] as const) {
     await openSourceDetail(page, name);
-    await visit(stateName);
+    await visitState(stateName);
     await goBack(page);
   }
 
   await page.getByRole('searchbox').fill('Yerel Haber');
-  await visit('sources-not-found');
+  await visitState('sources-not-found');
   await pressButton(page, 'Kendiniz ekleyin');
   await page.getByRole('textbox', { name: 'Web adresi' }).fill('ftp://x');
   await page.getByRole('textbox', { name: 'RSS adresi' }).fill('https://yerelhaber.example/rss');
   await pressButton(page, /^Kaydet$/);
   await pressButton(page, 'Akışı dene');
-  await visit('source-form');
+  await visitState('source-form');
   await pressButton(page, /^Kapat$/);
-  await visit('source-form-discard');
+  await visitState('source-form-discard');
   await pressButton(page, 'Düzenlemeye devam et');
   await page.getByRole('textbox', { name: 'Web adresi' }).fill('yerelhaber.example');
   await pressButton(page, /^Kaydet$/);
   await openSourceDetail(page, 'Yerel Haber');
-  await visit('source-custom');
+  await visitState('source-custom');
   await pressButton(page, 'Gazeteyi sil');
-  await visit('source-delete');
+  await visitState('source-delete');
   await pressButton(page, /^Sil$/);
 
   await page.goto(server.origin);
-  await visit('feed-favorites');
+  await visitState('feed-favorites');
+
+  await updateStoredRecord(page, 'user-data', (text) => text.replace('"favoriteIds":[', '$&"halk-tv",'));
+  await updateStoredRecord(page, 'catalog', (text) =>
+    text.replace('"removedFromCatalog":false', '"removedFromCatalog":true'),
+  );
+  await page.reload();
+  await visitState('feed-small-photo');
+  await openTab(page, 'Gazeteler');
+  await openSourceDetail(page, 'Hürriyet');
+  await visitState('source-removed');
   await page.goto(`${server.origin}/?cellular`);
 }
 
-async function visitSettings({ page, visit }: Tour): Promise<void> {
+async function visitSettings({ page, visitState }: Tour): Promise<void> {
   await openTab(page, 'Ayarlar');
-  await visit('settings');
+  await visitState('settings');
   await page.getByRole('switch', { name: /Fotoğraflar/ }).click();
   await pressButton(page, 'Sessize alınan kelimeler');
-  await visit('muted-words-empty');
+  await visitState('muted-words-empty');
   await page.getByRole('textbox').fill('derbi');
   await pressButton(page, /^Sessize al$/);
-  await visit('muted-words');
+  await visitState('muted-words');
   await goBack(page);
 
   await pickBackupFile(page, JSON.stringify(SAMPLE_BACKUP));
-  await visit('restore-preview');
+  await visitState('restore-preview');
   await pressButton(page, 'Vazgeç');
   await pickBackupFile(page, '{');
-  await visit('restore-error');
+  await visitState('restore-error');
   await pressButton(page, 'Tamam');
 
   await pressButton(page, 'Gizlilik tercihleri');
-  await visit('privacy-preferences');
+  await visitState('privacy-preferences');
   await pressButton(page, 'Okuma özetim');
-  await visit('reading-summary');
+  await visitState('reading-summary');
   await goBack(page);
   await pressButton(page, 'Hata kayıtları');
-  await visit('diagnostics-log');
+  await visitState('diagnostics-log');
   await goBack(page);
   await page.getByRole('switch', { name: 'Kullanım istatistikleri' }).click();
   await goBack(page);
   await pressButton(page, 'Okuma özetim');
-  await visit('reading-summary-off');
+  await visitState('reading-summary-off');
   await goBack(page);
 
   await pressButton(page, 'Gizlilik politikası');
-  await visit('privacy-policy');
+  await visitState('privacy-policy');
   await goBack(page);
   await pressButton(page, 'Yardım');
   await pressButton(page, 'Akış ne zaman yenilenir?');
-  await visit('help');
+  await visitState('help');
   await goBack(page);
   await pressButton(page, 'Geri bildirim');
-  await visit('feedback-address');
+  await visitState('feedback-address');
   await pressButton(page, 'Tamam');
   await openTab(page, 'Son Dakika');
-  await visit('feed-text-only');
+  await visitState('feed-text-only');
 }
 
 /** The user data that the tour expects at its start. */

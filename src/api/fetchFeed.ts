@@ -9,7 +9,7 @@ export interface FeedRequest {
   validators?: CacheValidators;
 }
 
-export type FeedResponse =
+export type FeedDownload =
   { isModified: false } | { isModified: true; items: ParsedFeedItem[]; validators: CacheValidators };
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml, text/xml, */*;q=0.8';
@@ -27,7 +27,7 @@ function getConditionalHeaders(validators?: CacheValidators): Record<string, str
 }
 
 /** Downloads a feed up to its tenth usable item. `getRequestFailure` classifies a rejection. */
-export function fetchFeed(fetch: FetchFunction, request: FeedRequest): Promise<FeedResponse> {
+export function fetchFeed(fetch: FetchFunction, request: FeedRequest): Promise<FeedDownload> {
   const conditionalHeaders = getConditionalHeaders(request.validators);
   const isConditional = Object.keys(conditionalHeaders).length > 0;
 

@@ -6,7 +6,8 @@ import { formatIsoDate } from '../utils/dateFormat';
 import { decodeText, isRecord } from '../utils/json';
 import { toSource } from './sourceList';
 
-export type BackupReadResult = { backup: Backup; error?: undefined } | { backup?: undefined; error: BackupError };
+/** `invalidField` is the path of the first value that the format does not allow. */
+export type BackupReadResult = { backup: Backup } | { error: BackupError; invalidField?: string };
 
 export function getBackupFileName(now: number): string {
   return `yaziyor-yedek-${formatIsoDate(now)}.json`;
@@ -47,8 +48,8 @@ export function parseBackup(bytes: Uint8Array): BackupReadResult {
   if (!isRecord(json) || !('formatVersion' in json)) return { error: 'otherApp' };
   if (json.formatVersion !== BACKUP_FORMAT_VERSION) return { error: 'unknownVersion' };
   if (!('favorites' in json) && !('customSources' in json)) return { error: 'otherApp' };
-  const { data } = backupSchema.safeParse(json);
-  return data ? { backup: data } : { error: 'damaged' };
+  const { data, error } = backupSchema.safeParse(json);
+  return data ? { backup: data } : { error: 'damaged', invalidField: error.issues[0]?.path.join('.') };
 }
 
 /** A file above MAX_BACKUP_BYTES is refused without being read. */

@@ -25,12 +25,9 @@ export function normalizeTypedUrl(typedText: string): string | null {
   return HOST_PATTERN.test(hostname) && username === '' ? url : null;
 }
 
-export function findSourceWithFeed<Candidate extends SourceFields>(
-  sources: readonly Candidate[],
-  rssUrl: string,
-): Candidate | undefined {
+function isFeedListed(sources: readonly SourceFields[], rssUrl: string): boolean {
   const urlKey = getUrlKey(rssUrl);
-  return sources.find((source) => source.rssUrl !== null && getUrlKey(source.rssUrl) === urlKey);
+  return sources.some((source) => source.rssUrl !== null && getUrlKey(source.rssUrl) === urlKey);
 }
 
 // Each validator returns the message to show beside the field, or undefined for a valid value.
@@ -55,7 +52,7 @@ export function validateRssUrl(typedUrl: string, otherSources: readonly SourceFi
   if (typedUrl.trim() === '') return undefined;
   const rssUrl = normalizeTypedUrl(typedUrl);
   if (rssUrl === null) return validateUrl(typedUrl);
-  return findSourceWithFeed(otherSources, rssUrl) ? SOURCE_FORM_ERRORS.duplicateFeed : undefined;
+  return isFeedListed(otherSources, rssUrl) ? SOURCE_FORM_ERRORS.duplicateFeed : undefined;
 }
 
 /** `values` must have passed the validators. */

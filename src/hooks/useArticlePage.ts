@@ -43,7 +43,7 @@ export function useArticlePage(article: OpenArticle) {
   const goForward = useCallback(() => webViewRef.current?.goForward(), []);
   useBackButton(history.canGoBack ? goBack : null);
 
-  function reload(): void {
+  function reloadPage(): void {
     setMount(({ key }) => ({ key: key + 1, source: { uri: article.url } }));
     setError(null);
     setProgress(0);
@@ -57,13 +57,13 @@ export function useArticlePage(article: OpenArticle) {
 
   function handleCrash(): void {
     if (hasReloadedAfterCrash.current) showError('crash');
-    else reload();
+    else reloadPage();
     hasReloadedAfterCrash.current = true;
   }
 
   function toggleDesktopMode(): void {
     updateSettings({ desktopMode: !desktopMode });
-    reload();
+    reloadPage();
   }
 
   const webViewProps: AppWebViewProps = {
@@ -106,7 +106,7 @@ export function useArticlePage(article: OpenArticle) {
     desktopMode,
     goBack,
     goForward,
-    reload,
+    reloadPage,
     toggleDesktopMode,
   };
 }

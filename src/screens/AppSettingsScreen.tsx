@@ -6,7 +6,8 @@ import { SupportGroup } from '../components/settings/SupportGroup';
 import { Group } from '../components/ui/Group';
 import { ChartColumnIcon, FileTextIcon, ShieldCheckIcon, VolumeXIcon, WifiIcon } from '../components/ui/icons';
 import { MenuRow, SwitchRow } from '../components/ui/MenuRow';
-import { Screen, TabHeader, useContentPadding } from '../components/ui/Screen';
+import { Screen, useContentPadding } from '../components/ui/Screen';
+import { TabHeader } from '../components/ui/ScreenHeaders';
 import { useActions, useServices, useSetting, useUserData } from '../hooks/useAppContext';
 
 export function AppSettingsScreen() {

@@ -1,7 +1,8 @@
 import { HeadlineCard } from '../components/feed/HeadlineCard';
 import { AppList } from '../components/ui/AppList';
 import { BookmarkIcon } from '../components/ui/icons';
-import { Screen, StackHeader } from '../components/ui/Screen';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeaders';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatusView } from '../components/ui/StatusView';
 import { useUserData } from '../hooks/useAppContext';

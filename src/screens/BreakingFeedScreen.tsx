@@ -3,7 +3,8 @@ import { FeedList } from '../components/feed/FeedList';
 import { FeedStatusLine } from '../components/feed/FeedStatusLine';
 import { IconButton } from '../components/ui/IconButton';
 import { BookmarkIcon, SearchIcon } from '../components/ui/icons';
-import { Screen, TabHeader } from '../components/ui/Screen';
+import { Screen } from '../components/ui/Screen';
+import { TabHeader } from '../components/ui/ScreenHeaders';
 
 export function BreakingFeedScreen() {
   const navigation = useNavigation();

@@ -7,7 +7,8 @@ import { SourceOptions } from '../components/source/SourceOptions';
 import { SourceSummary } from '../components/source/SourceSummary';
 import { AppList } from '../components/ui/AppList';
 import { RssIcon } from '../components/ui/icons';
-import { Screen, StackHeader } from '../components/ui/Screen';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeaders';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatusView } from '../components/ui/StatusView';
 

@@ -11,7 +11,8 @@ import { Button } from '../components/ui/Button';
 import { CategoryFilter } from '../components/ui/CategoryChips';
 import { IconButton } from '../components/ui/IconButton';
 import { ArrowUpDownIcon, MailIcon, PlusIcon, SearchXIcon } from '../components/ui/icons';
-import { Screen, TabHeader } from '../components/ui/Screen';
+import { Screen } from '../components/ui/Screen';
+import { TabHeader } from '../components/ui/ScreenHeaders';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatusView } from '../components/ui/StatusView';
 import { SearchField } from '../components/ui/TextField';
@@ -50,7 +51,7 @@ export function SourceListScreen() {
   const navigation = useNavigation();
   const { openSheet } = useSheet();
   const [query, setQuery] = useState<SourceQuery>({ text: '', category: null });
-  const [isDragging, setIsDragging] = useState(false);
+  const [isHandlePressed, setIsHandlePressed] = useState(false);
   const { favorites, others, sourceCount, favoriteCount } = useSourceList(query);
   const listRef = useRef<FlashListRef<Source>>(null);
   useScrollToTop(listRef);
@@ -83,7 +84,7 @@ export function SourceListScreen() {
         testID="source-list"
         ref={listRef}
         isInTabs
-        scrollEnabled={!isDragging}
+        scrollEnabled={!isHandlePressed}
         data={others}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -94,7 +95,7 @@ export function SourceListScreen() {
             {favorites.length > 0 && (
               <View className="mb-2.5">
                 <SectionLabel>FAVORİLER</SectionLabel>
-                <FavoriteSourceList favorites={favorites} onDraggingChange={setIsDragging} />
+                <FavoriteSourceList favorites={favorites} onHandlePressChange={setIsHandlePressed} />
               </View>
             )}
             {others.length > 0 && <SectionLabel>TÜM GAZETELER</SectionLabel>}

@@ -52,10 +52,10 @@ export function createAppStores(services: StoreServices) {
   }
 
   /** The system can mount the UI for a background launch, which is not a reason to download everything. */
-  async function synchronize(): Promise<void> {
+  async function synchronizeContent(): Promise<void> {
     if (!services.lifecycle.isInForeground() || !state.network.getState().isOnline) return;
-    const [hasCatalogChanged] = await Promise.all([checkRemoteCatalog(), refreshFeedsIfStale()]);
-    if (hasCatalogChanged) await refreshNewSources();
+    await Promise.all([checkRemoteCatalog(), refreshFeedsIfStale()]);
+    await refreshNewSources();
   }
 
   /** Runs the clock and the automatic refreshes for as long as the UI is mounted. */
@@ -66,13 +66,13 @@ export function createAppStores(services: StoreServices) {
       if (!isInForeground) return;
       updateClock();
       // iOS delivers no network events while the app is suspended.
-      void updateNetworkStatus().then(synchronize);
+      void updateNetworkStatus().then(synchronizeContent);
     });
     const unsubscribeFromNetwork = state.network.subscribe((status, previous) => {
-      if (status.isOnline && !previous.isOnline) void synchronize();
+      if (status.isOnline && !previous.isOnline) void synchronizeContent();
     });
     updateClock();
-    void synchronize();
+    void synchronizeContent();
 
     return () => {
       clearInterval(clockTimer);
@@ -93,14 +93,14 @@ export function createAppStores(services: StoreServices) {
     refreshSourceIfStale,
     ...createArticleActions(state, services.ads),
     ...createBookmarkActions(state),
-    ...createSourceActions(state, refreshNewSources),
+    ...createSourceActions(state, refreshSourceIfStale),
     ...createSettingsActions(state, () => {
       publisher.publishAll();
       void refreshNewSources();
     }),
   };
 
-  return { state, actions, hydrate, synchronize, startSession, refreshInBackground };
+  return { state, actions, hydrate, synchronizeContent, startSession, refreshInBackground };
 }
 
 export type AppStores = ReturnType<typeof createAppStores>;

@@ -6,7 +6,8 @@ export const httpUrlSchema = z.string().trim().refine(isHttpUrl, 'Expected an ht
 /** Accepts ISO 8601 with any offset and outputs UTC, so that timestamps compare as strings. */
 export const timestampSchema = z
   .string()
-  .datetime({ offset: true })
+  .transform((text) => text.trim().toUpperCase().replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true }))
   .refine((text) => !Number.isNaN(new Date(text).getTime()), 'Expected a representable time')
   .transform((text) => new Date(text).toISOString());
 

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { MAX_SOURCE_NAME_LENGTH } from '../config/limits';
+import { foldText, normalizeSpacing } from '../utils/turkishText';
 import { countSchema, httpUrlSchema, sourceIdSchema } from './common';
 
 export const CATEGORIES = ['gundem', 'spor', 'ekonomi', 'teknoloji'] as const;
@@ -13,10 +14,10 @@ export function isCustomSourceId(id: string): boolean {
 }
 
 const sourceFieldsSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_SOURCE_NAME_LENGTH),
+  name: z.string().transform(normalizeSpacing).pipe(z.string().min(1).max(MAX_SOURCE_NAME_LENGTH)),
   homepageUrl: httpUrlSchema,
   rssUrl: httpUrlSchema.nullable().default(null),
-  category: z.enum(CATEGORIES),
+  category: z.string().trim().transform(foldText).pipe(z.enum(CATEGORIES)),
 });
 
 /** The fields that a reader enters. */

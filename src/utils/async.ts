@@ -1,7 +1,7 @@
 const TIME_SLICE_MS = 8;
 
-export function delay(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Settles like `promise`, or resolves with undefined after `timeoutMs`. The work itself is not cancelled. */
@@ -23,7 +23,7 @@ export async function runInTimeSlices<Result>(steps: Generator<void, Result>): P
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     if (performance.now() - sliceStart > TIME_SLICE_MS) {
-      await delay(0);
+      await yieldToEventLoop();
       sliceStart = performance.now();
     }
   }

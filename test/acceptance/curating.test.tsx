@@ -11,8 +11,8 @@ import {
   getShownSourceNames,
   launchApp,
   openTab,
-  perform,
-  press,
+  performAction,
+  pressByRole,
   pressButton,
   relaunchApp,
   typeText,
@@ -33,7 +33,7 @@ test('acceptance 5: a dragged favorite keeps its position after a relaunch', asy
   await addFavorites(['Alfa', 'Beta', 'Delta']);
   const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
 
-  await perform(() => onDragEnd({ data: [data[2], data[0], data[1]], from: 2, to: 0 }));
+  await performAction(() => onDragEnd({ data: [data[2], data[0], data[1]], from: 2, to: 0 }));
   await relaunchApp(phone);
   await openTab('Gazeteler');
 
@@ -76,7 +76,7 @@ test('acceptance 8: "spor" under the Spor chip lists only sports sources, in any
   await launchApp(createFakePhone(manifest));
   await openTab('Gazeteler');
 
-  await press('radio', 'Spor');
+  await pressByRole('radio', 'Spor');
   await typeText('Gazete ara', 'spor');
 
   expect(getShownSourceNames()).toEqual(['SPOR ARENA', 'Fotospor']);
@@ -89,7 +89,7 @@ test('acceptance 11: a backup restores favorites, their order, the custom source
   await addCustomSource('Yerel Haber', 'yerel.example');
   await addFavorites(['Delta', 'Yerel Haber', 'Alfa']);
   await openTab('Ayarlar');
-  await press('radio', 'Koyu');
+  await pressByRole('radio', 'Koyu');
   await pressButton(/^Yedekle/);
   const newPhone = createFakePhone();
   newPhone.setPickedFile(oldPhone.services.backupFiles.shareFile.mock.calls[0][1]);
@@ -110,7 +110,7 @@ test('acceptance 12: choosing Koyu turns the app dark at once on a light phone',
   await openTab('Ayarlar');
   expect(screen.getByText('Yazı boyutu')).toHaveStyle({ color: PALETTES.light.foreground });
 
-  await press('radio', 'Koyu');
+  await pressByRole('radio', 'Koyu');
 
   expect(screen.getByText('Yazı boyutu')).toHaveStyle({ color: PALETTES.dark.foreground });
   expect(screen.getByTestId('theme-root')).toHaveStyle({ backgroundColor: PALETTES.dark.background });

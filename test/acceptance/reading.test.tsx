@@ -10,7 +10,7 @@ import {
   getShownTitles,
   launchApp,
   openTab,
-  perform,
+  performAction,
   pressButton,
   pressText,
   pullList,
@@ -71,7 +71,7 @@ test('acceptance 2: favorites lead the feed in their order', async () => {
 test('acceptance 3: stored headlines show offline, with the banner and no error', async () => {
   const phone = createFakePhone();
   await launchApp(phone);
-  await perform(() => phone.setNetwork({ isOnline: false }));
+  await performAction(() => phone.setNetwork({ isOnline: false }));
 
   await relaunchApp(phone);
 
@@ -87,7 +87,7 @@ test('acceptance 4: a pull shows the spinner and then the new items', async () =
 
   await pullList();
   expect(screen.getByTestId('refresh-control')).toHaveProp('refreshing', true);
-  await perform(undefined, 1000);
+  await performAction(undefined, 1000);
 
   expect(screen.getByTestId('refresh-control')).toHaveProp('refreshing', false);
   expect(getShownTitles()[0]).toBe('Yeni haber');
@@ -97,11 +97,11 @@ test('acceptance 4: a pull shows the spinner and then the new items', async () =
 test('acceptance 9: an article opened offline loads with the progress bar after "Yenile"', async () => {
   const phone = createFakePhone();
   await launchApp(phone);
-  await perform(() => phone.setNetwork({ isOnline: false }));
+  await performAction(() => phone.setNetwork({ isOnline: false }));
 
   await pressText('Alfa 1');
   expect(screen.getByText('Bağlantı yok')).toBeOnTheScreen();
-  await perform(() => phone.setNetwork({ isOnline: true }));
+  await performAction(() => phone.setNetwork({ isOnline: true }));
   await pressButton('Yenile');
   await emitWebViewEvent('onLoadProgress', { nativeEvent: { progress: 0.4 } });
 

@@ -64,7 +64,7 @@ test('a second refresh downloads only the changed feed, beside a slow and a fail
 test('a feed directory replaces the invented headlines', async () => {
   const { stores } = await connectStores({ feedDirectory: 'test/fixtures' });
 
-  await stores.synchronize();
+  await stores.synchronizeContent();
 
   expect(getFeedTitles(stores)).toContain('İzmir’de “yeşil çatı” dönemi başlıyor');
 });

@@ -55,6 +55,8 @@ describe('reading', () => {
     ['a BOM', Buffer.from(`\ufeff${FIXTURE_TEXT}`)],
     ['CRLF', Buffer.from(FIXTURE_TEXT.replaceAll('\n', '\r\n'))],
     ['UTF-16', Buffer.from(`\ufeff${FIXTURE_TEXT}`, 'utf16le')],
+    ['a space in its dates', Buffer.from(FIXTURE_TEXT.replace(/(\d)T(\d)/g, '$1 $2'))],
+    ['a capitalized category', Buffer.from(FIXTURE_TEXT.replace('"gundem"', '"Gündem "'))],
     ['no whitespace', Buffer.from(JSON.stringify(JSON.parse(FIXTURE_TEXT)))],
   ])('a backup re-saved with %s is the same', (_name, bytes) => {
     expect(parseBackup(bytes).backup).toEqual(BACKUP);
@@ -70,13 +72,20 @@ describe('reading', () => {
 
   test.each([
     ['damaged', FIXTURE_TEXT.slice(0, 300)],
-    ['damaged', FIXTURE_TEXT.replace('https://cesme.example/rss', 'ftp://x')],
+
     ['damaged', Buffer.from(FIXTURE_TEXT, 'latin1').map((byte) => (byte < 32 ? 32 : byte))],
     ['otherApp', '{"feeds": []}'],
     ['otherApp', '[]'],
     ['unknownVersion', FIXTURE_TEXT.replace('"formatVersion": 1', '"formatVersion": 2')],
   ])('an invalid file gives the error %s (%#)', (expectedError, content) => {
     expect(parseText(content)).toEqual({ error: expectedError });
+  });
+
+  test('an invalid value is named by its path', () => {
+    expect(parseText(FIXTURE_TEXT.replace('https://cesme.example/rss', 'ftp://x'))).toEqual({
+      error: 'damaged',
+      invalidField: 'customSources.0.rssUrl',
+    });
   });
 
   test('a file over 5 MB is refused unread', async () => {

@@ -1,6 +1,6 @@
 import { mergeFeedItems } from '../../src/domain/feedItems';
 import { orderFeedItems } from '../../src/domain/feedOrder';
-import { createItem, createSource, getTimeAgo, getTitles } from '../fakes/feeds';
+import { createItem, createSource, getPastTimestamp, getTitles } from '../fakes/feeds';
 
 describe('orderFeedItems', () => {
   function getOrderedTitles(items, { readCounts = {}, category = null, ...filter } = {}) {
@@ -67,9 +67,9 @@ describe('mergeFeedItems', () => {
   });
 
   test('replaces the stored items, newest first', () => {
-    const parsedItems = [createParsedItem('eski', getTimeAgo(9)), createParsedItem('yeni', getTimeAgo(1))];
+    const parsedItems = [createParsedItem('eski', getPastTimestamp(9)), createParsedItem('yeni', getPastTimestamp(1))];
 
-    expect(getTitles(mergeFeedItems('a', [createItem('a', 'önceki')], parsedItems, getTimeAgo(0)))).toEqual([
+    expect(getTitles(mergeFeedItems('a', [createItem('a', 'önceki')], parsedItems, getPastTimestamp(0)))).toEqual([
       'yeni',
       'eski',
     ]);
@@ -78,16 +78,18 @@ describe('mergeFeedItems', () => {
   test('keeps the stored items when the feed is empty', () => {
     const storedItems = [createItem('a', 'önceki')];
 
-    expect(mergeFeedItems('a', storedItems, [], getTimeAgo(0))).toBe(storedItems);
+    expect(mergeFeedItems('a', storedItems, [], getPastTimestamp(0))).toBe(storedItems);
   });
 
   test.each([
     ['missing', null],
-    ['future', getTimeAgo(30)],
+    ['future', getPastTimestamp(30)],
   ])('replaces a %s date with the time of the first fetch, for good', (_name, publishedAt) => {
     const parsedItems = [createParsedItem('haber', publishedAt)];
-    const storedItems = mergeFeedItems('a', [], parsedItems, getTimeAgo(60));
+    const storedItems = mergeFeedItems('a', [], parsedItems, getPastTimestamp(60));
 
-    expect(mergeFeedItems('a', storedItems, parsedItems, getTimeAgo(0))[0].publishedAt).toBe(getTimeAgo(60));
+    expect(mergeFeedItems('a', storedItems, parsedItems, getPastTimestamp(0))[0].publishedAt).toBe(
+      getPastTimestamp(60),
+    );
   });
 });

@@ -1,6 +1,6 @@
 import { buildStories, getPublisherKey, rankTopStories } from '../../src/domain/stories/buildStories';
 import { clusterFeedItems } from '../../src/domain/stories/clusterFeedItems';
-import { createItem, createSource, getTimeAgo, NOW } from '../fakes/feeds';
+import { createItem, createSource, getPastTimestamp, NOW } from '../fakes/feeds';
 
 describe('clusterFeedItems', () => {
   const UNRELATED_TITLES = [
@@ -91,7 +91,7 @@ describe('buildStories', () => {
 describe('rankTopStories', () => {
   const createStory = (publisherCount, minutesAgo) => ({
     items: new Array(publisherCount),
-    latestPublishedAt: getTimeAgo(minutesAgo),
+    latestPublishedAt: getPastTimestamp(minutesAgo),
   });
 
   test('weighs coverage against age', () => {

@@ -14,7 +14,7 @@ for (const colorScheme of ['light', 'dark']) {
     await seedUserData(page, getTourUserData(1));
     const violations = [];
 
-    async function visit(stateName) {
+    async function visitState(stateName) {
       await page.waitForTimeout(SETTLE_DURATION_MS);
       // The iframe is the publisher's page.
       const results = await new AxeBuilder({ page })
@@ -26,7 +26,7 @@ for (const colorScheme of ['light', 'dark']) {
         ...results.violations.map(({ id, nodes }) => `${stateName}: ${id}: ${nodes[0].html.slice(0, 160)}`),
       );
     }
-    await runScreenTour({ page, server, visit });
+    await runScreenTour({ page, server, visitState });
 
     expect(violations).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { createFeedXml } from './feeds';
 
-const delay = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 function createBody(text, chunkSize) {
   const bytes = typeof text === 'string' ? Buffer.from(text) : text;
@@ -39,7 +39,7 @@ export function createFakeInternet(isOnline = () => true) {
       finalUrl = url,
       chunkSize = 4096,
     } = routes.get(url) ?? { status: 404 };
-    if (delayMs) await delay(delayMs);
+    if (delayMs) await waitForDuration(delayMs);
     if (isStalled) await new Promise(() => {});
     if (!isOnline()) throw new Error('fetch failed: The Internet connection appears to be offline.');
     const isUnchanged = headers.etag !== undefined && options.headers['If-None-Match'] === headers.etag;

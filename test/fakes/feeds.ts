@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../src/config/limits';
 
 export const NOW = Date.UTC(2027, 0, 10, 9, 0);
 
-export const getTimeAgo = (minutes) => new Date(NOW - minutes * MINUTE_MS).toISOString();
+export const getPastTimestamp = (minutes) => new Date(NOW - minutes * MINUTE_MS).toISOString();
 
 export function createRss(itemsXml) {
   return `<?xml version="1.0" encoding="UTF-8"?>\n<rss version="2.0"><channel><title>Gazete</title>${itemsXml}</channel></rss>`;
@@ -13,7 +13,7 @@ export function createFeedXml(sourceId, items) {
   const itemsXml = items.map(({ title, minutesAgo = 5, link, imageUrl }) => {
     const itemLink = link ?? `https://${sourceId}.example/${encodeURIComponent(title)}`;
     const enclosure = imageUrl === null ? '' : `<enclosure url="${imageUrl ?? `${itemLink}.jpg`}" type="image/jpeg"/>`;
-    return `<item><title>${title}</title><link>${itemLink}</link><pubDate>${getTimeAgo(minutesAgo)}</pubDate>${enclosure}</item>`;
+    return `<item><title>${title}</title><link>${itemLink}</link><pubDate>${getPastTimestamp(minutesAgo)}</pubDate>${enclosure}</item>`;
   });
   return createRss(itemsXml.join('\n'));
 }
@@ -45,8 +45,8 @@ export function createItem(sourceId, title, minutesAgo = 5, fields = {}) {
     title,
     link: `https://${sourceId}.example/${encodeURIComponent(title)}`,
     imageUrl: null,
-    publishedAt: getTimeAgo(minutesAgo),
-    fetchedAt: getTimeAgo(0),
+    publishedAt: getPastTimestamp(minutesAgo),
+    fetchedAt: getPastTimestamp(0),
     ...fields,
   };
 }

@@ -7,7 +7,7 @@ import {
   emitWebViewEvent,
   launchApp,
   openTab,
-  perform,
+  performAction,
   pressButton,
   pressText,
   pullList,
@@ -82,7 +82,7 @@ describe('the split view', () => {
     await pressText('Alfa 1');
     await emitWebViewEvent('onNavigationStateChange', { url: 'https://alfa.example/ikinci', canGoBack: true });
 
-    await perform(() => setWindowWidth(newWidth));
+    await performAction(() => setWindowWidth(newWidth));
 
     expect(screen.getByTestId('web-view')).toHaveProp('source', { uri: 'https://alfa.example/ikinci' });
   });

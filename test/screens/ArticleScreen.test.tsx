@@ -5,7 +5,7 @@ import {
   createFakePhone,
   emitWebViewEvent,
   launchApp,
-  perform,
+  performAction,
   pressButton,
   pressText,
   relaunchApp,
@@ -134,7 +134,7 @@ test('shows an error after a second crash', async () => {
 test('allows another automatic reload after a return to the foreground', async () => {
   const phone = await openArticle();
   await emitWebViewEvent(CRASH_EVENT);
-  await perform(() => phone.setForeground(true));
+  await performAction(() => phone.setForeground(true));
 
   await emitWebViewEvent(CRASH_EVENT);
 

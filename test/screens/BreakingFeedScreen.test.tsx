@@ -7,8 +7,8 @@ import {
   getShownTitles,
   launchApp,
   openTab,
-  perform,
-  press,
+  performAction,
+  pressByRole,
   pressButton,
   pressText,
   pullList,
@@ -22,11 +22,11 @@ function setAllFeeds(phone, route) {
 }
 
 async function scrollAndReceiveHeadline(phone, stores) {
-  await perform(() =>
+  await performAction(() =>
     fireEvent.scroll(screen.getByTestId('feed-list'), { nativeEvent: { contentOffset: { x: 0, y: 60 } } }),
   );
   phone.internet.setFeed('beta', [{ title: 'Yeni haber', minutesAgo: 0 }]);
-  await perform(() => stores.actions.refreshFeeds('automatic'));
+  await performAction(() => stores.actions.refreshFeeds('automatic'));
 }
 
 test('shows the skeleton and the progress during the first load', async () => {
@@ -73,7 +73,7 @@ test('keeps stored headlines visible under the failure message', async () => {
 test('filters by category', async () => {
   await launchApp(createFakePhone());
 
-  await press('radio', 'Spor');
+  await pressByRole('radio', 'Spor');
 
   expect(getShownTitles()).toEqual(['Gama Spor 1', 'Gama Spor 2', 'Gama Spor 3']);
 });
@@ -81,7 +81,7 @@ test('filters by category', async () => {
 test('keeps relative times current', async () => {
   await launchApp(createFakePhone());
 
-  await perform(undefined, 3 * MINUTE_MS + 30_000);
+  await performAction(undefined, 3 * MINUTE_MS + 30_000);
 
   expect(screen.getByText('· 8 dk önce')).toBeOnTheScreen();
 });

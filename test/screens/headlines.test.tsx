@@ -5,7 +5,7 @@ import {
   getShownTitles,
   launchApp,
   openTab,
-  perform,
+  performAction,
   pressButton,
   pressText,
   pullList,
@@ -14,7 +14,7 @@ import {
 
 installFakeClock();
 
-const longPressText = (text) => perform(() => fireEvent(screen.getByText(text), 'longPress'));
+const longPressText = (text) => performAction(() => fireEvent(screen.getByText(text), 'longPress'));
 
 describe('stories', () => {
   const TITLES = [
@@ -34,7 +34,7 @@ describe('stories', () => {
   test("the badge opens every paper's headline in time order, with the first marked", async () => {
     await launchApp(createPhoneWithStory());
 
-    await perform(() => fireEvent.press(screen.getAllByRole('button', { name: '3 gazete yazıyor' })[0]));
+    await performAction(() => fireEvent.press(screen.getAllByRole('button', { name: '3 gazete yazıyor' })[0]));
 
     expect(getShownTitles()).toEqual(TITLES);
     expect(screen.getByText('İlk yazan')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ test('search finds stored headlines offline and highlights the match', async () 
   const phone = createFakePhone();
   phone.internet.setFeed('beta', [{ title: 'Boğaz’da ışık gösterisi' }]);
   await launchApp(phone);
-  await perform(() => phone.setNetwork({ isOnline: false }));
+  await performAction(() => phone.setNetwork({ isOnline: false }));
   await pressButton('Başlıklarda ara');
 
   await typeText('Başlıklarda ara', 'ISIK');

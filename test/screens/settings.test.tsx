@@ -6,8 +6,8 @@ import {
   getShownTitles,
   launchApp,
   openTab,
-  perform,
-  press,
+  performAction,
+  pressByRole,
   pressButton,
   pressText,
   typeText,
@@ -31,7 +31,7 @@ function createPhoneWithFailingSource(diagnostics) {
 test('scales list text with the slider', async () => {
   await openSettings();
 
-  await perform(() => fireEvent(screen.getByLabelText('Yazı boyutu'), 'valueChange', 3));
+  await performAction(() => fireEvent(screen.getByLabelText('Yazı boyutu'), 'valueChange', 3));
   await openTab('Son Dakika');
 
   expect(screen.getByText('Beta 1')).toHaveStyle({ fontSize: 16 * 1.3 });
@@ -71,7 +71,7 @@ test('reports a change that could not be saved', async () => {
   const phone = await openSettings();
   phone.storage.getWriteFault = () => 'fail';
 
-  await press('radio', 'Koyu');
+  await pressByRole('radio', 'Koyu');
 
   expect(screen.getByText(NOTICES.saveFailed)).toBeOnTheScreen();
 });

@@ -11,8 +11,8 @@ import {
   launchApp,
   openSourceDetail,
   openTab,
-  perform,
-  press,
+  performAction,
+  pressByRole,
   pressButton,
   pressText,
   pullList,
@@ -44,7 +44,7 @@ describe('the list', () => {
     await openSourceList();
 
     await pressButton('Sırala');
-    await press('radio', 'A–Z');
+    await pressByRole('radio', 'A–Z');
 
     expect(getShownSourceNames()).toEqual(['Alfa', 'Beta', 'Delta', 'Gama Spor']);
   });
@@ -52,7 +52,7 @@ describe('the list', () => {
   test("moves a favorite with a screen reader's action", async () => {
     await openSourceList({ favoriteIds: ['alfa', 'beta'] });
 
-    await perform(() =>
+    await performAction(() =>
       fireEvent(screen.getByLabelText('Beta: sırayı değiştir'), 'accessibilityAction', {
         nativeEvent: { actionName: 'moveUp' },
       }),
@@ -93,7 +93,7 @@ describe('the detail screen', () => {
   test('says why a source fails and when it last worked', async () => {
     const phone = await openSourceList();
     phone.internet.setFeed('beta', [], { status: 403 });
-    await perform(undefined, 7.5 * MINUTE_MS);
+    await performAction(undefined, 7.5 * MINUTE_MS);
 
     await pressText('Beta');
 
@@ -125,7 +125,7 @@ describe('the detail screen', () => {
     await openSourceList();
     await pressText('Beta');
 
-    await press('switch', 'Akışta gizle');
+    await pressByRole('switch', 'Akışta gizle');
     await pressButton('Geri');
     await openTab('Son Dakika');
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import bundledManifest from '../../catalog/manifest.json';
 import { toMockUrl } from '../../dev/mockRouting';
-import { listen } from '../../dev/mockServer/listen';
+import { startHttpServer } from '../../dev/mockServer/startHttpServer';
 import { startMockServer } from '../../dev/mockServer/startMockServer';
 import { createItem } from '../fakes/feeds';
 import { createManifest } from '../fakes/manifests';
@@ -42,7 +42,7 @@ test('feed:inspect prints one JSON line per input, with items or an error', asyn
 
 test('feed:inspect refuses a gzip body of 100 MB within its 64 MB heap', async () => {
   const body = gzipSync(Buffer.concat([Buffer.from('<rss><item><title>'), Buffer.alloc(100e6, 'a')]), { level: 1 });
-  const server = await listen((_request, response) =>
+  const server = await startHttpServer((_request, response) =>
     response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(body),
   );
 

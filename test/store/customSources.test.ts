@@ -42,6 +42,23 @@ test('changing the feed URL drops the old items and validators', async () => {
   expect(getFeedTitles(stores).filter((title) => title.endsWith('adresten'))).toEqual(['Yeni adresten']);
 });
 
+test('a source added offline is fetched when the network returns', async () => {
+  const { device, stores } = await launchWithCustomSource();
+  device.setNetwork({ isOnline: false });
+  stores.actions.addCustomSource({
+    name: 'Yeni',
+    homepageUrl: 'https://yeni.example/',
+    rssUrl: 'https://yeni.example/rss',
+    category: 'gundem',
+  });
+  await advanceTime();
+
+  device.setNetwork({ isOnline: true });
+  await advanceTime();
+
+  expect(getFeedTitles(stores)).toContain('Yeni adresten');
+});
+
 test.each([
   ['deleted', (actions) => actions.deleteCustomSource(SOURCE.id)],
   ['edited', (actions) => actions.editCustomSource(SOURCE.id, { ...SOURCE, rssUrl: 'https://yeni.example/rss' })],

@@ -7,7 +7,7 @@ import { getFeedItems, getUserData, launchStores, pullToRefresh } from '../suppo
 
 installFakeClock();
 
-async function launch(userData = {}) {
+async function launchWithUserData(userData = {}) {
   const device = createFakeDevice();
   device.seedUserData(userData);
   return { device, ads: device.services.ads, stores: await launchStores(device) };
@@ -23,7 +23,7 @@ async function readArticles(stores, articleCount) {
 }
 
 test('each opening counts one read', async () => {
-  const { stores } = await launch();
+  const { stores } = await launchWithUserData();
 
   await readArticles(stores, 2);
 
@@ -31,7 +31,7 @@ test('each opening counts one read', async () => {
 });
 
 test('a link that arrives twice counts one read', async () => {
-  const { stores } = await launch();
+  const { stores } = await launchWithUserData();
   const { id } = getFeedItems(stores)[0];
 
   stores.actions.openLinkedHeadline(id);
@@ -41,7 +41,7 @@ test('a link that arrives twice counts one read', async () => {
 });
 
 test('read state is bounded', async () => {
-  const { stores } = await launch();
+  const { stores } = await launchWithUserData();
 
   for (let index = 0; index <= MAX_READ_LINKS; index += 1)
     stores.actions.openHeadline(createItem('alfa', `Haber ${index}`));
@@ -53,7 +53,7 @@ test('a bookmark beyond the limit is refused with a message, and none is dropped
   const bookmarks = Array.from({ length: MAX_BOOKMARKS }, (_, index) =>
     createItem('alfa', `Haber ${index}`, 5, { sourceName: 'Alfa' }),
   );
-  const { stores } = await launch({ bookmarks });
+  const { stores } = await launchWithUserData({ bookmarks });
 
   stores.actions.toggleBookmark(createItem('beta', 'Fazla', 5, { sourceName: 'Beta' }));
 
@@ -67,7 +67,7 @@ describe('ads', () => {
     [5, 1],
     [12, 1],
   ])('%i articles within ten minutes show %i', async (articleCount, expectedAdCount) => {
-    const { ads, stores } = await launch();
+    const { ads, stores } = await launchWithUserData();
 
     await readArticles(stores, articleCount);
 
@@ -75,7 +75,7 @@ describe('ads', () => {
   });
 
   test('a second one shows after ten minutes and five more articles', async () => {
-    const { ads, stores } = await launch();
+    const { ads, stores } = await launchWithUserData();
     await readArticles(stores, 5);
     shiftClock(11 * MINUTE_MS);
 
@@ -85,7 +85,7 @@ describe('ads', () => {
   });
 
   test('none shows at launch or while an article is open', async () => {
-    const { ads, stores } = await launch({ settings: { articlesOpenedSinceAd: 9 } });
+    const { ads, stores } = await launchWithUserData({ settings: { articlesOpenedSinceAd: 9 } });
 
     stores.actions.openHeadline(getFeedItems(stores)[0]);
     await advanceTime();
@@ -94,7 +94,7 @@ describe('ads', () => {
   });
 
   test('none follows an article opened from a widget, even when one is loaded', async () => {
-    const { ads, stores } = await launch({ settings: { articlesOpenedSinceAd: 9 } });
+    const { ads, stores } = await launchWithUserData({ settings: { articlesOpenedSinceAd: 9 } });
     stores.actions.openHeadline(getFeedItems(stores)[0]);
     await advanceTime();
 
@@ -109,7 +109,7 @@ describe('ads', () => {
     ['a rejected load', (ads) => ads.load.mockRejectedValue(new Error('no fill'))],
     ['a failed show', (ads) => ads.show.mockResolvedValue(false)],
   ])('%s does not use up the allowance', async (_name, breakAds) => {
-    const { ads, stores } = await launch();
+    const { ads, stores } = await launchWithUserData();
     breakAds(ads);
 
     await readArticles(stores, 5);
@@ -118,7 +118,7 @@ describe('ads', () => {
   });
 
   test.each([true, false])('the consent %s is passed on', async (personalizedAds) => {
-    const { ads, stores } = await launch({ settings: { consent: { personalizedAds } } });
+    const { ads, stores } = await launchWithUserData({ settings: { consent: { personalizedAds } } });
 
     await readArticles(stores, 5);
 
@@ -134,7 +134,7 @@ describe('privacy', () => {
   }
 
   test('without consent, no reading or diagnostics log is written', async () => {
-    const { device, stores } = await launch();
+    const { device, stores } = await launchWithUserData();
 
     await readAndFail(device, stores);
 
@@ -147,7 +147,7 @@ describe('privacy', () => {
     ['analytics', 'reading-log'],
     ['diagnostics', 'diagnostics'],
   ])('withdrawing the %s consent deletes its log', async (purpose, storageKey) => {
-    const { device, stores } = await launch({ settings: { consent: { [purpose]: true } } });
+    const { device, stores } = await launchWithUserData({ settings: { consent: { [purpose]: true } } });
     const getStoredEntries = () => JSON.parse(device.storage.values.get(storageKey)).data.entries;
     await readAndFail(device, stores);
     expect(getStoredEntries()).toHaveLength(1);
@@ -159,7 +159,7 @@ describe('privacy', () => {
   });
 
   test('the diagnostics log is bounded', async () => {
-    const { stores } = await launch({ settings: { consent: { diagnostics: true } } });
+    const { stores } = await launchWithUserData({ settings: { consent: { diagnostics: true } } });
 
     for (let index = 0; index < 150; index += 1) stores.state.logError(new Error(`error ${index}`));
 
@@ -167,7 +167,7 @@ describe('privacy', () => {
   });
 
   test('with every consent given, the app contacts only publishers and the manifest host', async () => {
-    const { device, stores } = await launch({
+    const { device, stores } = await launchWithUserData({
       settings: { consent: { analytics: true, diagnostics: true, personalizedAds: true } },
     });
 

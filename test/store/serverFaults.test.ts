@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { listen } from '../../dev/mockServer/listen';
+import { startHttpServer } from '../../dev/mockServer/startHttpServer';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { createFeedXml, createNumberedItems, createSource } from '../fakes/feeds';
 import { createManifest } from '../fakes/manifests';
@@ -42,7 +42,7 @@ test.concurrent.each(FAULTS)(
   '%s is recorded as a failure and loses nothing',
   async (_name, sendFault, expectedFailure) => {
     let sendResponse = (response) => response.end(FEED_XML);
-    const server = await listen((_request, response) => sendResponse(response));
+    const server = await startHttpServer((_request, response) => sendResponse(response));
     const device = createFakeDevice(createManifest(1, [createSource('alfa', { rssUrl: `${server.origin}/rss` })]));
     device.services.fetch = fetch;
     device.seedUserData({ favoriteIds: ['alfa'] });

@@ -35,8 +35,8 @@ export function createFakePhone(manifest) {
   return {
     ...phone,
     webViewHandle,
-    openLink: (url) => perform(() => linkEvents.emit(url)),
-    pressBackButton: () => perform(() => backButton.emit()),
+    openLink: (url) => performAction(() => linkEvents.emit(url)),
+    pressBackButton: () => performAction(() => backButton.emit()),
     setPickedFile(text) {
       const bytes = Buffer.from(text);
       phone.services.backupFiles.pickFile.mockResolvedValue({ byteCount: bytes.length, readBytes: async () => bytes });
@@ -47,7 +47,7 @@ export function createFakePhone(manifest) {
 const SETTLE_DURATION_MS = 50;
 
 /** Runs `action`, then lets the promises and short timers that it started finish. */
-export async function perform(action = () => {}, durationMs = SETTLE_DURATION_MS) {
+export async function performAction(action = () => {}, durationMs = SETTLE_DURATION_MS) {
   await act(async () => {
     action();
     await advanceTime(durationMs);
@@ -65,7 +65,7 @@ export async function launchApp(phone, { width = 390 } = {}) {
   setWindowWidth(width);
   const stores = createAppStores(phone.services);
   render(<App services={phone.services} stores={stores} />);
-  await perform();
+  await performAction();
   return stores;
 }
 
@@ -74,13 +74,13 @@ export function relaunchApp(phone) {
   return launchApp(phone);
 }
 
-export const press = (role, name) => perform(() => fireEvent.press(screen.getByRole(role, { name })));
-export const pressButton = (name) => press('button', name);
-export const pressText = (text) => perform(() => fireEvent.press(screen.getByText(text)));
-export const openTab = (name) => perform(() => fireEvent.press(screen.getByLabelText(name)));
-export const typeText = (label, text) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
-export const emitWebViewEvent = (name, event) => perform(() => screen.getByTestId('web-view').props[name](event));
-export const pullList = () => perform(() => screen.getByTestId('refresh-control').props.onRefresh());
+export const pressByRole = (role, name) => performAction(() => fireEvent.press(screen.getByRole(role, { name })));
+export const pressButton = (name) => pressByRole('button', name);
+export const pressText = (text) => performAction(() => fireEvent.press(screen.getByText(text)));
+export const openTab = (name) => performAction(() => fireEvent.press(screen.getByLabelText(name)));
+export const typeText = (label, text) => performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+export const emitWebViewEvent = (name, event) => performAction(() => screen.getByTestId('web-view').props[name](event));
+export const pullList = () => performAction(() => screen.getByTestId('refresh-control').props.onRefresh());
 
 function getTextContent(node) {
   return typeof node === 'string' ? node : node.children.map(getTextContent).join('');

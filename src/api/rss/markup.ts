@@ -30,7 +30,7 @@ export function convertHtmlToText(html: string): string {
 }
 
 /** Returns the attributes of a start tag by lower-case name. Only XML entities are decoded: "&copy=2" is a query. */
-export function parseAttributes(tag: string): Record<string, string> {
+function parseAttributes(tag: string): Record<string, string> {
   const attributes: Record<string, string> = {};
   for (const [, name = '', doubleQuoted, singleQuoted, unquoted] of tag.matchAll(ATTRIBUTE_PATTERN)) {
     attributes[name.toLowerCase()] = decodeXML(doubleQuoted ?? singleQuoted ?? unquoted ?? '').trim();

@@ -70,7 +70,7 @@ export function ArticleView({ article }: { article: OpenArticle }) {
       <View className="flex-1">
         {page.error ? (
           <StatusView {...PAGE_ERRORS[page.error]}>
-            <Button icon={RotateCwIcon} label="Yenile" onPress={page.reload} />
+            <Button icon={RotateCwIcon} label="Yenile" onPress={page.reloadPage} />
           </StatusView>
         ) : (
           <WebView key={page.webViewKey} {...page.webViewProps} />

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAppState } from '../../hooks/useAppContext';
 import { useClockText, useIsOnline } from '../../hooks/useDevice';
 import { formatDayAndWeekday, formatRelativeTime } from '../../utils/dateFormat';
-import { HeaderSubtitle } from '../ui/Screen';
+import { HeaderSubtitle } from '../ui/ScreenHeaders';
 
 /** The refresh progress, or today's date and the time of the last refresh. */
 export function FeedStatusLine() {

@@ -3,7 +3,7 @@ import { FONTS } from '../../config/theme';
 import { toHeadline } from '../../domain/feedItems';
 import { splitTitleByMatches } from '../../domain/headlineSearch';
 import { useClockText } from '../../hooks/useDevice';
-import { useIsRead } from '../../hooks/useHeadlines';
+import { useIsOpen, useIsRead } from '../../hooks/useHeadlines';
 import { useSource } from '../../hooks/useSources';
 import type { FeedItem } from '../../types/feed';
 import { formatRelativeTime } from '../../utils/dateFormat';
@@ -19,13 +19,14 @@ interface HeadlineTitleProps {
 }
 
 export function HeadlineTitle({ item, variant = 'headline', searchTerms }: HeadlineTitleProps) {
-  const isRead = useIsRead(item);
+  const isOpen = useIsOpen(item);
+  const isDimmed = useIsRead(item) && !isOpen;
   return (
     <ListText
       testID="headline-title"
       variant={variant}
-      tone={isRead ? 'muted-foreground' : 'foreground'}
-      style={isRead && { fontFamily: FONTS.medium }}
+      tone={isDimmed ? 'muted-foreground' : 'foreground'}
+      style={isDimmed && { fontFamily: FONTS.medium }}
       numberOfLines={MAX_TITLE_LINES}
     >
       {searchTerms

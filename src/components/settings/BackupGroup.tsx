@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BACKUP_ERRORS } from '../../config/strings/messages';
+import { describeBackupError } from '../../config/strings/messages';
 import { getBackupFileName, readBackupFile, serializeBackup } from '../../domain/backupFile';
 import { useAppState, useServices } from '../../hooks/useAppContext';
 import { useExternalAction } from '../../hooks/useExternalAction';
@@ -32,16 +32,14 @@ export function BackupGroup() {
   async function pickBackup(): Promise<void> {
     const file = await backupFiles.pickFile();
     if (!file) return;
-    const { backup, error } = await readBackupFile(file);
-    if (backup) {
+    const result = await readBackupFile(file);
+    if ('backup' in result) {
+      const { backup } = result;
       const subtitle = backup.exportedAt ? `${formatDateAndTime(backup.exportedAt)} tarihli yedek` : undefined;
       openSheet({ title: 'Yedeği geri yükle', subtitle, content: <RestorePreview backup={backup} /> });
     } else {
-      openSheet({
-        title: 'Yedek açılamadı',
-        subtitle: BACKUP_ERRORS[error],
-        content: <SheetButtons closeLabel="Tamam" />,
-      });
+      const subtitle = describeBackupError(result.error, result.invalidField);
+      openSheet({ title: 'Yedek açılamadı', subtitle, content: <SheetButtons closeLabel="Tamam" /> });
     }
   }
 

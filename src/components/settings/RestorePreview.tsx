@@ -19,7 +19,7 @@ export function RestorePreview({ backup }: { backup: Backup }) {
     { label: 'gizlenen gazete', count: backup.hiddenSourceIds.length },
   ].filter(({ count }) => count > 0);
 
-  async function restore(mode: RestoreMode): Promise<void> {
+  async function applyBackup(mode: RestoreMode): Promise<void> {
     showNotice((await restoreBackup(backup, mode)) ? NOTICES.restoreSucceeded : NOTICES.restoreFailed);
   }
 
@@ -48,8 +48,8 @@ export function RestorePreview({ backup }: { backup: Backup }) {
       </AppText>
       <SheetButtons
         buttons={[
-          { label: 'Mevcut ayarlarla birleştir', onPress: () => restore('merge') },
-          { label: 'Mevcut ayarların yerine koy', variant: 'danger', onPress: () => restore('replace') },
+          { label: 'Mevcut ayarlarla birleştir', onPress: () => applyBackup('merge') },
+          { label: 'Mevcut ayarların yerine koy', variant: 'danger', onPress: () => applyBackup('replace') },
         ]}
       />
     </>

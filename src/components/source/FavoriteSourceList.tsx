@@ -15,11 +15,11 @@ const MOVE_ACTIONS = [
 
 interface FavoriteSourceListProps {
   favorites: Source[];
-  /** The enclosing list must not scroll during a drag. */
-  onDraggingChange: (isDragging: boolean) => void;
+  /** The enclosing list must not scroll while a handle is pressed, or it would take the touch from the drag. */
+  onHandlePressChange: (isPressed: boolean) => void;
 }
 
-export function FavoriteSourceList({ favorites: listedFavorites, onDraggingChange }: FavoriteSourceListProps) {
+export function FavoriteSourceList({ favorites: listedFavorites, onHandlePressChange }: FavoriteSourceListProps) {
   // The list flickers unless a drop changes its data at once, and `listedFavorites` follows a moment later.
   const [drop, setDrop] = useState<{ before: Source[]; after: Source[] } | null>(null);
   const favorites = drop?.before === listedFavorites ? drop.after : listedFavorites;
@@ -43,7 +43,11 @@ export function FavoriteSourceList({ favorites: listedFavorites, onDraggingChang
         onAccessibilityAction={({ nativeEvent }) =>
           moveFavorite(source.id, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
         }
-        onPressIn={drag}
+        onPressIn={() => {
+          onHandlePressChange(true);
+          drag();
+        }}
+        onPressOut={() => onHandlePressChange(false)}
         className="h-11 w-11 touch-none items-center justify-center"
       >
         <Icon icon={GripVerticalIcon} tone={isActive ? 'accent' : 'muted-foreground'} />
@@ -69,14 +73,10 @@ export function FavoriteSourceList({ favorites: listedFavorites, onDraggingChang
       initialNumToRender={favorites.length}
       keyboardShouldPersistTaps="handled"
       activationDistance={dragActivationDistance}
-      onDragBegin={() => {
-        void impactAsync();
-        onDraggingChange(true);
-      }}
+      onDragBegin={() => void impactAsync()}
       onPlaceholderIndexChange={() => void selectionAsync()}
-      onRelease={() => onDraggingChange(false)}
+
       onDragEnd={({ data }) => {
-        onDraggingChange(false);
         setDrop({ before: listedFavorites, after: data });
         setFavoriteOrder(data.map(({ id }) => id));
       }}

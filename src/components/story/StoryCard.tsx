@@ -43,7 +43,7 @@ export const StoryCard = memo(function StoryCard({ story, rank }: { story: Story
       {rank === 1 ? (
         <View className="gap-2.5 p-3.5">
           <HeadlineTitle item={leadItem} variant="featured" />
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
             <PublisherLogos story={story} maxCount={4} label={formatCoverage(items.length)} />
             <RelativeTime time={story.latestPublishedAt} />
           </View>

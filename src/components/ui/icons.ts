@@ -14,12 +14,10 @@ export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-che
 export { default as CircleQuestionMarkIcon } from 'lucide-react-native/icons/circle-question-mark';
 export { default as CompassIcon } from 'lucide-react-native/icons/compass';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
-export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
 export { default as GripVerticalIcon } from 'lucide-react-native/icons/grip-vertical';
-export { default as ImageOffIcon } from 'lucide-react-native/icons/image-off';
 export { default as LayersIcon } from 'lucide-react-native/icons/layers';
 export { default as LayoutGridIcon } from 'lucide-react-native/icons/layout-grid';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';

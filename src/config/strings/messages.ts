@@ -50,6 +50,10 @@ export const BACKUP_ERRORS: Record<BackupError, string> = {
   unknownVersion: 'Bu yedeğin biçimi tanınmıyor. Uygulamayı güncelleyip yeniden deneyin.',
 };
 
+export function describeBackupError(error: BackupError, invalidField?: string): string {
+  return invalidField ? `Dosya bozuk: “${invalidField}” alanı eksik veya geçersiz.` : BACKUP_ERRORS[error];
+}
+
 export const FEEDBACK_MAIL = {
   subject: 'Yazıyor geri bildirimi',
   logHeading: 'Hata kayıtları:',

@@ -7,11 +7,10 @@ import { type CatalogManifest, catalogManifestSchema } from '../../types/source'
 import type { AppState } from '../appState';
 
 export function createCatalogActions(state: AppState, services: StoreServices) {
-  async function applyManifest(manifest: CatalogManifest): Promise<boolean> {
+  async function applyManifest(manifest: CatalogManifest): Promise<void> {
     const catalog = applyCatalogManifest(state.catalog.getState(), manifest);
-    if (catalog === state.catalog.getState()) return false;
+
     await state.catalog.update(() => catalog);
-    return true;
   }
 
   /** The version is compared first, so an ordinary launch does not validate the bundled file. */
@@ -20,17 +19,16 @@ export function createCatalogActions(state: AppState, services: StoreServices) {
     await applyManifest(catalogManifestSchema.parse(services.bundledManifest));
   }
 
-  /** Requests the manifest at most once a day, and resolves with whether the catalog changed. */
-  async function checkRemoteCatalog(): Promise<boolean> {
+  /** Requests the manifest at most once a day. Any failure keeps the current catalog. */
+  async function checkRemoteCatalog(): Promise<void> {
     const { catalogUrl } = services.buildSettings;
     const isDue = hasIntervalElapsed(state.catalog.getState().lastCheckedAt, CATALOG_CHECK_INTERVAL_MS, Date.now());
-    if (catalogUrl === null || !isDue) return false;
+    if (catalogUrl === null || !isDue) return;
     void state.catalog.update(() => ({ lastCheckedAt: Date.now() }));
     try {
-      return await applyManifest(await fetchCatalogManifest(services.fetch, catalogUrl));
+      await applyManifest(await fetchCatalogManifest(services.fetch, catalogUrl));
     } catch (error) {
       state.logError(error);
-      return false;
     }
   }
 

@@ -10,7 +10,7 @@ export function updateSettings({ userData }: AppState, change: Partial<Settings>
   void userData.update(({ settings }) => ({ settings: { ...settings, ...change } }));
 }
 
-export function clearDiagnostics({ diagnostics }: AppState): void {
+function clearDiagnostics({ diagnostics }: AppState): void {
   if (diagnostics.getState().entries.length > 0) void diagnostics.update(() => ({ entries: [] }));
 }
 

@@ -4,7 +4,7 @@ import { omitKey, toggleValue } from '../../utils/collections';
 import { hashToId } from '../../utils/hash';
 import type { AppState } from '../appState';
 
-export function createSourceActions({ userData }: AppState, refreshNewSources: () => Promise<void>) {
+export function createSourceActions({ userData }: AppState, refreshSourceIfStale: (sourceId: string) => Promise<void>) {
   function toggleFavorite(sourceId: string): void {
     void userData.update(({ favoriteIds }) => ({ favoriteIds: toggleValue(favoriteIds, sourceId) }));
   }
@@ -16,20 +16,19 @@ export function createSourceActions({ userData }: AppState, refreshNewSources: (
 
   function toggleSourceHidden(sourceId: string): void {
     void userData.update(({ hiddenSourceIds }) => ({ hiddenSourceIds: toggleValue(hiddenSourceIds, sourceId) }));
-    void refreshNewSources();
   }
 
   function addCustomSource(fields: SourceFields): void {
     const id = CUSTOM_ID_PREFIX + hashToId(`${fields.homepageUrl} ${Date.now()} ${Math.random()}`);
     void userData.update(({ customSources }) => ({ customSources: [...customSources, { id, ...fields }] }));
-    void refreshNewSources();
+    void refreshSourceIfStale(id);
   }
 
   function editCustomSource(id: string, fields: SourceFields): void {
     void userData.update(({ customSources }) => ({
       customSources: customSources.map((source) => (source.id === id ? { id, ...fields } : source)),
     }));
-    void refreshNewSources();
+    void refreshSourceIfStale(id);
   }
 
   function deleteCustomSource(sourceId: string): void {

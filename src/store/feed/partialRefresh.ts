@@ -31,7 +31,7 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
     if (source && hasFeed(source) && isDue(source)) await refreshSources([source]);
   }
 
-  /** Fetches the sources that were added, edited or unhidden since the last refresh. */
+  /** Fetches the sources that have no result yet: those from a catalog update or a restore, or added offline. */
   async function refreshNewSources(): Promise<void> {
     const refreshLog = state.refreshLog.getState();
     const newSources = getRankedFeedSources(state).filter(
@@ -43,9 +43,8 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
   function isDue(source: FeedSource): boolean {
     const health = selectSourceHealth(state.refreshLog.getState(), source);
     const now = Date.now();
-    return (
-      !isBackingOff(health, now) && hasIntervalElapsed(health?.lastSuccessAt ?? null, AUTO_REFRESH_INTERVAL_MS, now)
-    );
+    const lastSuccessAt = state.feedCache.getRecord(source.id) ? (health?.lastSuccessAt ?? null) : null;
+    return !isBackingOff(health, now) && hasIntervalElapsed(lastSuccessAt, AUTO_REFRESH_INTERVAL_MS, now);
   }
 
   async function runWidgetRefresh(): Promise<void> {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { type FeedResponse, fetchFeed } from '../../api/fetchFeed';
+import { type FeedDownload, fetchFeed } from '../../api/fetchFeed';
 import { getRequestFailure } from '../../api/RequestError';
 import { MAX_CONCURRENT_REQUESTS } from '../../config/limits';
 import { describeFailure } from '../../config/strings/messages';
@@ -30,7 +30,7 @@ export function createSourceFetcher(state: AppState, services: StoreServices) {
 
   const isCurrentSource = ({ id, rssUrl }: FeedSource) => getSource(state, id)?.rssUrl === rssUrl;
 
-  async function storeResponse(source: FeedSource, response: FeedResponse): Promise<void> {
+  async function storeResponse(source: FeedSource, response: FeedDownload): Promise<void> {
     if (!response.isModified || !isCurrentSource(source)) return;
     const now = new Date();
     const record = state.feedCache.getRecord(source.id);

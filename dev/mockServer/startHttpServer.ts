@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export const LOOPBACK_HOST = '127.0.0.1';
+const LOOPBACK_HOST = '127.0.0.1';
 
 /** Starts an HTTP server on a free port. `close` also ends requests that are still open. */
-export async function listen(handleRequest: RequestListener, host = LOOPBACK_HOST) {
+export async function startHttpServer(handleRequest: RequestListener, host = LOOPBACK_HOST) {
   const server = createServer(handleRequest).listen(0, host);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
