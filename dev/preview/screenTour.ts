@@ -9,6 +9,7 @@ import {
   openTab,
   pickBackupFile,
   pressButton,
+  refreshFeed,
   updateStoredRecord,
   waitForRefresh,
 } from './previewActions';
@@ -105,7 +106,8 @@ async function visitReading({ page, server, visitState }: Tour): Promise<void> {
   await startRefresh(page);
   await page.getByText('Haberler yüklenemedi').waitFor();
   await visitState('feed-failed-with-items');
-  server.setDefaultBehavior({});
+  server.setDefaultBehavior({ delayMs: 10 });
+  await refreshFeed(page);
 }
 
 async function visitSources({ page, server, visitState }: Tour): Promise<void> {

@@ -23,7 +23,7 @@ function ReadingSummaryContent() {
         title="Okuma özeti kapalı"
         description="Açarsanız son 7 günde ne okuduğunuzu burada görürsünüz. Kayıtlar bu cihazda kalır."
       >
-        <Button label="Kullanım istatistiklerini aç" onPress={() => setConsent('analytics', true)} />
+        <Button label="İstatistikleri aç" onPress={() => setConsent('analytics', true)} />
       </StatusView>
     );
   }

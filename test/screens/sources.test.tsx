@@ -98,7 +98,7 @@ describe('the detail screen', () => {
     await pressText('Beta');
 
     expect(screen.getByText('Site erişime izin vermedi (hata 403)')).toBeOnTheScreen();
-    expect(screen.getByText('En son 7 dk önce çalıştı.')).toBeOnTheScreen();
+    expect(screen.getByText('Son başarılı güncelleme: 7 dk önce')).toBeOnTheScreen();
   });
 
   test('marks a favorite that left the catalog', async () => {

@@ -10,14 +10,13 @@ import { formatRelativeTime } from '../../utils/dateFormat';
 import { SourceLogo } from '../source/SourceLogo';
 import { ListText } from '../ui/AppText';
 
-const MAX_TITLE_LINES = 5;
-
 interface HeadlineTitleProps {
   item: FeedItem;
   variant?: 'headline' | 'featured';
   searchTerms?: readonly string[];
 }
 
+/** A title is never cut: offline, it is all that the reader has. */
 export function HeadlineTitle({ item, variant = 'headline', searchTerms }: HeadlineTitleProps) {
   const isOpen = useIsOpen(item);
   const isDimmed = useIsRead(item) && !isOpen;
@@ -27,7 +26,6 @@ export function HeadlineTitle({ item, variant = 'headline', searchTerms }: Headl
       variant={variant}
       tone={isDimmed ? 'muted-foreground' : 'foreground'}
       style={isDimmed && { fontFamily: FONTS.medium }}
-      numberOfLines={MAX_TITLE_LINES}
     >
       {searchTerms
         ? splitTitleByMatches(item.title, searchTerms).map(({ text, isMatch }, index) =>

@@ -51,7 +51,9 @@ export function SourceSummary({ source }: { source: Source }) {
           icon={TriangleAlertIcon}
           tone="danger"
           title={describeFailure(failure)}
-          description={lastSuccessText ? `En son ${lastSuccessText} çalıştı.` : 'Bu gazeteden henüz başlık alınamadı.'}
+          description={
+            lastSuccessText ? `Son başarılı güncelleme: ${lastSuccessText}` : 'Bu gazeteden henüz başlık alınamadı.'
+          }
         />
       )}
     </View>
