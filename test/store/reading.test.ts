@@ -1,4 +1,4 @@
-import { MAX_BOOKMARKS, MAX_READ_LINKS, MINUTE_MS } from '../../src/config/limits';
+import { DAY_MS, MAX_BOOKMARKS, MAX_READ_LINKS, MINUTE_MS } from '../../src/config/limits';
 import { NOTICES } from '../../src/config/strings/messages';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { createItem } from '../fakes/feeds';
@@ -156,6 +156,16 @@ describe('privacy', () => {
     await advanceTime();
 
     expect(getStoredEntries()).toEqual([]);
+  });
+
+  test('reads older than seven days are deleted at launch', async () => {
+    const { device, stores } = await launchWithUserData({ settings: { consent: { analytics: true } } });
+    await readArticles(stores, 1);
+    shiftClock(7 * DAY_MS);
+
+    await launchStores(device);
+
+    expect(JSON.parse(device.storage.values.get('reading-log')).data.entries).toEqual([]);
   });
 
   test('the diagnostics log is bounded', async () => {

@@ -1,5 +1,6 @@
 import { mergeWithBackup, replaceWithBackup } from '../../domain/backupRestore';
 import { getMutedWordKey } from '../../domain/mutedWords';
+import { getRecentEntries } from '../../domain/readingSummary';
 import type { Backup, RestoreMode } from '../../types/backup';
 import type { Consent, Settings } from '../../types/userData';
 import { uniqueBy } from '../../utils/collections';
@@ -14,13 +15,16 @@ function clearDiagnostics({ diagnostics }: AppState): void {
   if (diagnostics.getState().entries.length > 0) void diagnostics.update(() => ({ entries: [] }));
 }
 
-/** Also runs at launch, which completes a deletion that the app's exit cut off. */
+/**
+ * Deletes each log without consent, and reads older than the summary's period.
+ * Also runs at launch, which completes a deletion that the app's exit cut off.
+ */
 export function deleteUnconsentedData(state: AppState): void {
   const { consent } = state.userData.getState().settings;
   if (!consent.diagnostics) clearDiagnostics(state);
-  if (!consent.analytics && state.readingLog.getState().entries.length > 0) {
-    void state.readingLog.update(() => ({ entries: [] }));
-  }
+  const { entries } = state.readingLog.getState();
+  const retainedEntries = consent.analytics ? getRecentEntries(entries, Date.now()) : [];
+  if (retainedEntries.length < entries.length) void state.readingLog.update(() => ({ entries: retainedEntries }));
 }
 
 export function createSettingsActions(state: AppState, onRestored: () => void) {
