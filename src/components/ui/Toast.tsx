@@ -36,7 +36,7 @@ export function Toast() {
   return (
     <View
       role="status"
-      className="absolute w-11/12 max-w-[420px] flex-row items-center gap-4 self-center rounded-2xl bg-foreground px-4"
+      className="absolute w-11/12 max-w-[420px] flex-row items-center gap-4 self-center rounded-2xl border border-muted-foreground bg-foreground px-4"
       style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       <AppText variant="label" tone="background" className="flex-1 py-3.5">
