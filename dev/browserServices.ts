@@ -3,6 +3,7 @@ import { getBrowserMockOrigin } from './browserMockOrigin';
 import { createMockServices } from './mockServices';
 import { BrowserRefreshControl } from './standIns/BrowserRefreshControl';
 import { BrowserWebView } from './standIns/BrowserWebView';
+import { emptyWidgetHost } from './standIns/emptyWidgetHost';
 
 /** Add ?cellular to the address to play mobile data. */
 const connectivity: Connectivity = {
@@ -55,12 +56,7 @@ export function createBrowserServices(ads: AdService): AppServices {
     connectivity,
     backupFiles,
     deepLinks,
-    widgets: {
-      listThumbnails: () => [],
-      saveThumbnail: async () => {},
-      deleteThumbnail: () => {},
-      showSnapshot: async () => {},
-    },
+    widgets: emptyWidgetHost,
     composeMail: async () => false,
     shareLink: (title, url) => navigator.clipboard.writeText(`${title}\n${url}`),
     setNativeTheme: (theme) =>

@@ -57,7 +57,7 @@ export function HeadlineByline({ item }: { item: FeedItem }) {
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <SourceLogo sourceId={item.sourceId} fallbackName={sourceName} size={18} />
-      <ListText testID="headline-source" variant="metadataBold" numberOfLines={1} className="shrink">
+      <ListText variant="metadataBold" numberOfLines={1} className="shrink">
         {sourceName}
       </ListText>
       <RelativeTime time={item.publishedAt} prefix="· " />

@@ -9,7 +9,7 @@ import { hasIntervalElapsed, isBackingOff } from '../../domain/refreshSchedule';
 import type { FeedSource } from '../../types/source';
 import { getRankedFeedSources, selectSourceHealth } from '../selectors';
 import type { RefreshContext } from './refreshContext';
-import type { FetchOutcome } from './sourceFetcher';
+import { type FetchOutcome, hasSuccessfulOutcome } from './sourceFetcher';
 
 /** The spinner ends after this many responses even if they did not fill a screen. */
 const MAX_FIRST_SCREEN_RESPONSES = 2 * MAX_CONCURRENT_REQUESTS;
@@ -80,7 +80,7 @@ export function createFullRefresh({ state, services, fetcher, publisher, updateW
     const queue = getQueue();
     state.refresh.setState({ progress: { completedCount: 0, totalCount: queue.length }, hasFailed: false });
     const outcomes = await retryInterrupted(await fetchQueue(queue, onFirstScreen));
-    const hasSuccess = outcomes.some(({ status }) => status === 'succeeded');
+    const hasSuccess = hasSuccessfulOutcome(outcomes);
     const wasInterrupted = outcomes.some(({ status }) => status === 'interrupted');
 
     await fetcher.recordOutcomes(outcomes, hasSuccess && !wasInterrupted ? { lastRefreshAt: Date.now() } : {});

@@ -4,7 +4,7 @@ import { type FeedSource, hasFeed } from '../../types/source';
 import { waitAtMost } from '../../utils/async';
 import { getRankedFeedSources, getSource, selectSourceHealth } from '../selectors';
 import type { RefreshContext } from './refreshContext';
-import type { FetchOutcome } from './sourceFetcher';
+import { type FetchOutcome, hasSuccessfulOutcome } from './sourceFetcher';
 
 /** Refreshes of a few sources. None sets `lastRefreshAt`, so the next refresh of the whole feed stays due. */
 export function createPartialRefresh({ state, fetcher, publisher, updateWidgets }: RefreshContext) {
@@ -18,7 +18,7 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
   async function refreshSources(sources: readonly FeedSource[]): Promise<void> {
     const outcomes = await Promise.all(sources.map(fetcher.fetchSource));
     await finishRefresh(outcomes);
-    if (outcomes.some(({ status }) => status === 'succeeded')) void updateWidgets();
+    if (hasSuccessfulOutcome(outcomes)) void updateWidgets();
   }
 
   async function refreshSource(sourceId: string): Promise<void> {
@@ -28,7 +28,7 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
 
   async function refreshSourceIfStale(sourceId: string): Promise<void> {
     const source = getSource(state, sourceId);
-    if (source && hasFeed(source) && isDue(source)) await refreshSources([source]);
+    if (source && hasFeed(source) && isSourceDue(source)) await refreshSources([source]);
   }
 
   /** Fetches the sources that have no result yet: those from a catalog update or a restore, or added offline. */
@@ -40,7 +40,7 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
     if (newSources.length > 0 && state.network.getState().isOnline) await refreshSources(newSources);
   }
 
-  function isDue(source: FeedSource): boolean {
+  function isSourceDue(source: FeedSource): boolean {
     const health = selectSourceHealth(state.refreshLog.getState(), source);
     const now = Date.now();
     const lastSuccessAt = state.feedCache.getRecord(source.id) ? (health?.lastSuccessAt ?? null) : null;
@@ -48,15 +48,15 @@ export function createPartialRefresh({ state, fetcher, publisher, updateWidgets 
   }
 
   async function runWidgetRefresh(): Promise<void> {
-    // Each source supplies at least one headline, so a source ranked below these cannot lead the widget.
-    const sources = getRankedFeedSources(state).slice(0, MAX_WIDGET_ITEMS).filter(isDue);
+    // Each source supplies at least one headline, so this many sources fill the largest widget.
+    const sources = getRankedFeedSources(state).slice(0, MAX_WIDGET_ITEMS).filter(isSourceDue);
     if (sources.length === 0 || !state.network.getState().isOnline) return;
 
     const outcomes: FetchOutcome[] = [];
     const requests = sources.map(async (source) => outcomes.push(await fetcher.fetchSource(source)));
     await waitAtMost(Promise.all(requests), BACKGROUND_FETCH_TIMEOUT_MS);
     await finishRefresh(outcomes);
-    if (outcomes.some(({ status }) => status === 'succeeded')) await updateWidgets();
+    if (hasSuccessfulOutcome(outcomes)) await updateWidgets();
   }
 
   /** The background task and every Android widget instance share one run. */

@@ -16,6 +16,10 @@ export type FetchOutcome = { source: FeedSource } & (
   { status: 'succeeded' | 'interrupted'; failure: null } | { status: 'failed'; failure: RequestFailure }
 );
 
+export function hasSuccessfulOutcome(outcomes: readonly FetchOutcome[]): boolean {
+  return outcomes.some(({ status }) => status === 'succeeded');
+}
+
 /** Downloads feeds into the cache. All callers share one concurrency limit and one request per source. */
 export function createSourceFetcher(state: AppState, services: StoreServices) {
   const limitRequests = pLimit(MAX_CONCURRENT_REQUESTS);
@@ -36,8 +40,10 @@ export function createSourceFetcher(state: AppState, services: StoreServices) {
     const record = state.feedCache.getRecord(source.id);
     const items = mergeFeedItems(source.id, record?.items ?? [], response.items, now.toISOString());
     const { etag, lastModified } = response.validators;
+    const storedValidators = getUsableValidators(record, now.getTime());
+    const hasStoredValidators = Boolean(storedValidators?.etag ?? storedValidators?.lastModified);
     // Many servers send new validators with every response, so new validators alone do not cause a write.
-    const areValidatorsDue = (etag ?? lastModified) !== null && !hasStoredValidators(source, now.getTime());
+    const areValidatorsDue = (etag ?? lastModified) !== null && !hasStoredValidators;
     if (items === record?.items && !areValidatorsDue) return;
     await state.feedCache.saveRecord(source.id, {
       rssUrl: source.rssUrl,
@@ -46,11 +52,6 @@ export function createSourceFetcher(state: AppState, services: StoreServices) {
       lastModified,
       lastFetchedAt: now.toISOString(),
     });
-  }
-
-  function hasStoredValidators(source: FeedSource, now: number): boolean {
-    const validators = getUsableValidators(state.feedCache.getRecord(source.id), now);
-    return Boolean(validators?.etag ?? validators?.lastModified);
   }
 
   async function downloadSource(source: FeedSource): Promise<FetchOutcome> {
@@ -84,7 +85,7 @@ export function createSourceFetcher(state: AppState, services: StoreServices) {
     outcomes: readonly FetchOutcome[],
     change: { lastRefreshAt?: number } = {},
   ): Promise<void> {
-    const isNetworkWorking = outcomes.some(({ status }) => status === 'succeeded');
+    const isNetworkWorking = hasSuccessfulOutcome(outcomes);
     const finalOutcomes = outcomes.filter(({ source, status }) => status !== 'interrupted' && isCurrentSource(source));
     state.logDiagnostics(
       finalOutcomes.flatMap(({ source, failure }) =>

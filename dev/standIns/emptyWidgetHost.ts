@@ -1,0 +1,9 @@
+import type { WidgetHost } from '../../src/types/services';
+
+/** For the browser and Node, which have no home screen. */
+export const emptyWidgetHost: WidgetHost = {
+  listThumbnails: () => [],
+  saveThumbnail: async () => {},
+  deleteThumbnail: () => {},
+  showSnapshot: async () => {},
+};
