@@ -94,7 +94,8 @@ async function visitReading({ page, server, visitState }: Tour): Promise<void> {
 
   await openTab(page, 'Son Dakika');
   server.setDefaultBehavior({ delayMs: 40 });
-  server.publishHeadline('sabah', 'Şehir merkezinde yeni park hizmete açıldı');
+  // The last source in the fetch order answers after the scroll, so its headline waits behind the button.
+  server.publishHeadline('gundem-kibris', 'Şehir merkezinde yeni park hizmete açıldı');
   await startRefresh(page);
   await page.getByTestId('feed-list').hover();
   await page.mouse.wheel(0, 420);
