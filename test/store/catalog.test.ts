@@ -51,6 +51,15 @@ test('a source that returns to the manifest is restored', async () => {
   expect(getFeedTitles(await launchNextDay(device, { ...SAME_MANIFEST, version: 3 }))).toContain('Alfa 1');
 });
 
+test('a favorite that precedes its source leads the feed once the catalog brings it', async () => {
+  const device = createFakeDevice();
+  device.seedUserData({ favoriteIds: ['yeni'] });
+  device.internet.setFeed('yeni', [{ title: 'İlk sayı', minutesAgo: 600 }]);
+  await launchStores(device);
+
+  expect(getFeedTitles(await launchNextDay(device, HIGHER_MANIFEST))[0]).toBe('İlk sayı');
+});
+
 test('the manifest is requested once a day', async () => {
   const device = createFakeDevice();
   await launchStores(device);
