@@ -114,6 +114,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['react-native-android-widget', androidWidgets],
   ],
+  experiments: { reactCompiler: true },
   extra: { buildEnvironment: environment },
 };
 

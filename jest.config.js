@@ -23,7 +23,15 @@ function createNativeProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
     modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/dist/'],
-    transform: { '\\.mjs$': 'babel-jest', '\\.css$': '<rootDir>/test/support/cssTransformer.js' },
+    transform: {
+      // The preset's options, with React Compiler enabled as in the app's builds.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+      '\\.css$': '<rootDir>/test/support/cssTransformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${[...NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
