@@ -6,10 +6,11 @@ import type { ArticleOrigin } from '../domain/adPolicy';
 import { countSchema, createLenientArraySchema } from '../types/common';
 import { type FeedSnapshot, type Headline, sourceHealthSchema } from '../types/feed';
 import type { KeyValueStorage, NetworkStatus } from '../types/services';
-import { catalogSourceSchema, type Source } from '../types/source';
+import type { Source } from '../types/source';
 import { diagnosticEntrySchema, headlineSchema, readingEntrySchema, userDataSchema } from '../types/userData';
 import { widgetSnapshotSchema } from '../types/widget';
 import { getErrorMessage } from '../utils/errors';
+import { isClusterList, isSourceList, isStringList } from './persistence/cacheGuards';
 import { createFeedCache } from './persistence/feedCache';
 import { createPersistedStore } from './persistence/persistedStore';
 import { createCacheRecord, createDurableRecord, type LenientSchema } from './persistence/storageRecord';
@@ -41,7 +42,7 @@ export interface RefreshState {
 const optionalTimeSchema = z.number().nullable().catch(null);
 
 const catalogSchema = z
-  .object({ version: countSchema, sources: z.array(catalogSourceSchema), lastCheckedAt: optionalTimeSchema })
+  .object({ version: countSchema, sources: z.custom<Source[]>(isSourceList), lastCheckedAt: optionalTimeSchema })
   .catch({ version: -1, sources: [], lastCheckedAt: null });
 
 const refreshLogSchema = z.object({
@@ -104,8 +105,11 @@ export function createAppState(storage: KeyValueStorage) {
     diagnostics,
     catalog: createCacheStore('catalog', catalogSchema),
     refreshLog: createCacheStore('refresh-log', refreshLogSchema),
-    storyClusters: createCacheStore('story-clusters', z.object({ clusters: z.array(z.array(z.string())).catch([]) })),
-    readState: createCacheStore('read-state', z.object({ linkHashes: z.array(z.string()).catch([]) })),
+    storyClusters: createCacheStore(
+      'story-clusters',
+      z.object({ clusters: z.custom<string[][]>(isClusterList).catch([]) }),
+    ),
+    readState: createCacheStore('read-state', z.object({ linkHashes: z.custom<string[]>(isStringList).catch([]) })),
     readingLog: createCacheStore('reading-log', z.object({ entries: createLenientArraySchema(readingEntrySchema) })),
     widget: createCacheStore('widget', widgetSchema),
   };

@@ -43,10 +43,8 @@ export const catalogManifestSchema = z.object({
 });
 export type CatalogManifest = z.output<typeof catalogManifestSchema>;
 
-export const catalogSourceSchema = manifestSourceSchema.extend({ removedFromCatalog: z.boolean() });
-
 /** A catalog or custom source. Favorites, read counts and validators are stored separately, by source id. */
-export type Source = z.output<typeof catalogSourceSchema>;
+export type Source = z.output<typeof manifestSourceSchema> & { removedFromCatalog: boolean };
 
 export type FeedSource = Source & { rssUrl: string };
 

@@ -147,6 +147,21 @@ test('an unreadable feed record is discarded and the others stay', async () => {
   expect(getFeedTitles(await hydrateStores(device))[0]).toBe('Beta 1');
 });
 
+test.each([
+  ['homepageUrl', 'https://['],
+  ['category', 'magazin'],
+  ['name', 7],
+])('a stored catalog with an invalid %s is replaced by the bundled one', async (field, value) => {
+  const { device, stores } = await launchWithFavorite();
+  const record = JSON.parse(device.storage.values.get('catalog'));
+  record.data.sources[0][field] = value;
+  device.storage.values.set('catalog', JSON.stringify(record));
+
+  const { state } = await hydrateStores(device);
+
+  expect(state.catalog.getState().sources).toEqual(stores.state.catalog.getState().sources);
+});
+
 test('a full store still gives a feed', async () => {
   const device = createFakeDevice();
   device.storage.capacity = 0;

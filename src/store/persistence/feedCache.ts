@@ -1,41 +1,9 @@
-import { MAX_URL_LENGTH } from '../../config/limits';
-import type { FeedItem, FeedRecord, ItemsBySourceId } from '../../types/feed';
+import type { FeedRecord, ItemsBySourceId } from '../../types/feed';
 import type { KeyValueStorage } from '../../types/services';
-import { isRecord } from '../../utils/json';
-import { hasHttpScheme } from '../../utils/url';
+import { isFeedRecord } from './cacheGuards';
 import { parseRecord, serializeRecord } from './storageRecord';
 
 const KEY_PREFIX = 'feed:';
-
-// These guards replace a zod schema because 1,600 items are checked before the first frame.
-const isUrl = (value: unknown) => typeof value === 'string' && value.length <= MAX_URL_LENGTH && hasHttpScheme(value);
-const isTimestamp = (value: unknown) => typeof value === 'string' && !Number.isNaN(new Date(value).getTime());
-const isNullableString = (value: unknown) => value === null || typeof value === 'string';
-
-function isFeedItem(value: unknown): value is FeedItem {
-  return (
-    isRecord(value) &&
-    typeof value.id === 'string' &&
-    typeof value.sourceId === 'string' &&
-    typeof value.title === 'string' &&
-    isUrl(value.link) &&
-    (value.imageUrl === null || isUrl(value.imageUrl)) &&
-    isTimestamp(value.publishedAt) &&
-    isTimestamp(value.fetchedAt)
-  );
-}
-
-function isFeedRecord(value: unknown): value is FeedRecord {
-  return (
-    isRecord(value) &&
-    isUrl(value.rssUrl) &&
-    isNullableString(value.etag) &&
-    isNullableString(value.lastModified) &&
-    isTimestamp(value.lastFetchedAt) &&
-    Array.isArray(value.items) &&
-    value.items.every(isFeedItem)
-  );
-}
 
 /** One record per source, in memory and in storage. A storage failure leaves the in-memory record usable. */
 export function createFeedCache(storage: KeyValueStorage, onError: (error: unknown) => void) {

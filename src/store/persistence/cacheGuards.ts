@@ -1,0 +1,64 @@
+// The cache holds about 1,600 items and 165 sources, which the app validated before it stored them.
+// They are checked again before the first frame, where zod schemas would take several times as long as these guards.
+
+import { MAX_URL_LENGTH } from '../../config/limits';
+import type { FeedItem, FeedRecord } from '../../types/feed';
+import { CATEGORIES, type Source } from '../../types/source';
+import { isRecord } from '../../utils/json';
+import { hasHttpScheme, isHttpUrl } from '../../utils/url';
+
+const isString = (value: unknown): value is string => typeof value === 'string';
+const isUrl = (value: unknown) => isString(value) && value.length <= MAX_URL_LENGTH && hasHttpScheme(value);
+const isParsableUrl = (value: unknown) => isString(value) && isHttpUrl(value);
+const isTimestamp = (value: unknown) => isString(value) && !Number.isNaN(new Date(value).getTime());
+
+export function isStringList(value: unknown): value is string[] {
+  return Array.isArray(value) && value.every(isString);
+}
+
+export function isClusterList(value: unknown): value is string[][] {
+  return Array.isArray(value) && value.every(isStringList);
+}
+
+function isFeedItem(value: unknown): value is FeedItem {
+  return (
+    isRecord(value) &&
+    isString(value.id) &&
+    isString(value.sourceId) &&
+    isString(value.title) &&
+    isUrl(value.link) &&
+    (value.imageUrl === null || isUrl(value.imageUrl)) &&
+    isTimestamp(value.publishedAt) &&
+    isTimestamp(value.fetchedAt)
+  );
+}
+
+export function isFeedRecord(value: unknown): value is FeedRecord {
+  return (
+    isRecord(value) &&
+    isUrl(value.rssUrl) &&
+    (value.etag === null || isString(value.etag)) &&
+    (value.lastModified === null || isString(value.lastModified)) &&
+    isTimestamp(value.lastFetchedAt) &&
+    Array.isArray(value.items) &&
+    value.items.every(isFeedItem)
+  );
+}
+
+function isSource(value: unknown): value is Source {
+  return (
+    isRecord(value) &&
+    isString(value.id) &&
+    isString(value.name) &&
+    isParsableUrl(value.homepageUrl) &&
+    (value.rssUrl === null || isParsableUrl(value.rssUrl)) &&
+    (value.logoUrl === null || isUrl(value.logoUrl)) &&
+    CATEGORIES.some((category) => category === value.category) &&
+    (value.utcOffsetMinutes === undefined || Number.isInteger(value.utcOffsetMinutes)) &&
+    typeof value.removedFromCatalog === 'boolean'
+  );
+}
+
+export function isSourceList(value: unknown): value is Source[] {
+  return Array.isArray(value) && value.every(isSource);
+}
