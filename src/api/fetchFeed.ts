@@ -1,5 +1,6 @@
 import type { CacheValidators, ParsedFeedItem } from '../types/feed';
 import type { FetchFunction } from '../types/http';
+import { runInTimeSlices } from '../utils/async';
 import { createFeedParser } from './rss/parseFeed';
 import { sendRequest, streamBody } from './sendRequest';
 
@@ -39,7 +40,7 @@ export function fetchFeed(fetch: FetchFunction, request: FeedRequest): Promise<F
       contentType: response.headers.get('content-type'),
       utcOffsetMinutes: request.utcOffsetMinutes,
     });
-    await streamBody(response, parser.write);
+    await streamBody(response, (chunk) => runInTimeSlices(parser.writeInSteps(chunk)));
     const { items, isComplete } = parser.end();
     // Validators of a truncated body would make the server confirm the truncated copy.
     const validators = {

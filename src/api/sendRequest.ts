@@ -45,7 +45,10 @@ function getRetryAfterMs({ status, headers }: FetchResponse): number | undefined
 }
 
 /** Passes the body of a 2xx response to `consumeChunk` until it returns true or the body ends. */
-export async function streamBody(response: FetchResponse, consumeChunk: (chunk: Uint8Array) => boolean): Promise<void> {
+export async function streamBody(
+  response: FetchResponse,
+  consumeChunk: (chunk: Uint8Array) => boolean | Promise<boolean>,
+): Promise<void> {
   const { status, url, body } = response;
   if (status < 200 || status > 299) {
     const failure = { kind: 'status', statusCode: status, retryAfterMs: getRetryAfterMs(response) } as const;
@@ -55,7 +58,7 @@ export async function streamBody(response: FetchResponse, consumeChunk: (chunk: 
   const reader = body.getReader();
   let remainingByteCount = MAX_RESPONSE_BYTES;
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
-    if (consumeChunk(result.value.subarray(0, remainingByteCount))) return;
+    if (await consumeChunk(result.value.subarray(0, remainingByteCount))) return;
     remainingByteCount -= result.value.length;
     if (remainingByteCount < 0) {
       throw new RequestError({ kind: 'tooLarge' }, `Body of ${url} exceeds ${MAX_RESPONSE_BYTES} bytes`);

@@ -1,4 +1,5 @@
 import { toSource } from '../domain/sourceList';
+import { yieldToEventLoop } from '../utils/async';
 import type { RefreshContext } from './feed/refreshContext';
 
 /** Keeps the source index, the feed cache and the widgets in step with user data and the catalog. Call after hydration. */
@@ -20,6 +21,7 @@ export function startDerivedState({ state, publisher, updateWidgets }: RefreshCo
   state.userData.subscribe((userData, previous) => {
     if (userData.customSources !== previous.customSources) rebuildSourceIndex();
     const widgetInputs = ['favoriteIds', 'customSources', 'hiddenSourceIds', 'mutedWords'] as const;
-    if (widgetInputs.some((field) => userData[field] !== previous[field])) void updateWidgets();
+    // The control that made the change is drawn first.
+    if (widgetInputs.some((field) => userData[field] !== previous[field])) void yieldToEventLoop().then(updateWidgets);
   });
 }

@@ -1,6 +1,7 @@
 const TIME_SLICE_MS = 8;
 
-function yieldToEventLoop(): Promise<void> {
+/** Continues in a new task, so that input and drawing can come first. */
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

@@ -206,6 +206,16 @@ describe('backoff', () => {
     expect(takeRequestedIds(device)).toEqual(['beta', 'gama', 'alfa']);
   });
 
+  test('does not apply to a pull that joins an automatic refresh', async () => {
+    const { device, stores } = await launchWithFailingAlfa({ status: 500 });
+    device.internet.setFeed('beta', [], { delayMs: SECOND_MS });
+    await returnToAppAfter(device, 10 * MINUTE_MS);
+
+    await pullToRefresh(stores, SECOND_MS);
+
+    expect(takeRequestedIds(device)).toEqual(['beta', 'gama', 'alfa']);
+  });
+
   test('does not start when a captive portal answers for every source', async () => {
     const device = createFakeDevice();
     for (const id of ['alfa', 'beta', 'gama']) device.internet.setFeed(id, [], { body: '<html></html>' });

@@ -1,5 +1,6 @@
 import { MAX_ITEMS_PER_SOURCE } from '../../config/limits';
 import type { ParsedFeedItem } from '../../types/feed';
+import { runToCompletion } from '../../utils/async';
 import { RequestError } from '../RequestError';
 import { createFeedDecoder } from './feedDecoder';
 import { ItemSplitter } from './itemSplitter';
@@ -21,7 +22,7 @@ export interface ParsedFeed {
   isComplete: boolean;
 }
 
-/** A streaming parser for RSS 2.0, Atom and RDF. Both methods throw a RequestError for input that is not a feed. */
+/** A streaming parser for RSS 2.0, Atom and RDF. Its methods throw a RequestError for input that is not a feed. */
 export function createFeedParser({ baseUrl, contentType, utcOffsetMinutes }: FeedParserOptions) {
   const decodeBytes = createFeedDecoder(contentType ?? '');
   const splitter = new ItemSplitter();
@@ -31,7 +32,7 @@ export function createFeedParser({ baseUrl, contentType, utcOffsetMinutes }: Fee
   const isComplete = () => items.length === MAX_ITEMS_PER_SOURCE || splitter.isRootClosed;
   const createNotFeedError = (reason: string) => new RequestError({ kind: 'notFeed' }, `Not a feed: ${reason}`);
 
-  function consumeBytes(bytes: Uint8Array, isLast: boolean): void {
+  function* consumeBytes(bytes: Uint8Array, isLast: boolean): Generator<void, void> {
     let text: string;
     try {
       text = decodeBytes(bytes, isLast);
@@ -43,20 +44,21 @@ export function createFeedParser({ baseUrl, contentType, utcOffsetMinutes }: Fee
       itemElementCount += 1;
       const item = parseFeedItem(itemXml, baseUrl, utcOffsetMinutes);
       if (item && !items.some(({ link }) => link === item.link)) items.push(item);
+      yield;
     }
     if (splitter.documentType === 'html') throw createNotFeedError('the document is an HTML page');
   }
 
-  /** Returns true once no more input is needed. */
-  function write(chunk: Uint8Array): boolean {
+  /** Yields after each item, so that the app can parse in time slices. Returns true once no more input is needed. */
+  function* writeInSteps(chunk: Uint8Array): Generator<void, boolean> {
     for (let offset = 0; offset < chunk.length && !isComplete(); offset += SLICE_BYTE_COUNT) {
-      consumeBytes(chunk.subarray(offset, offset + SLICE_BYTE_COUNT), false);
+      yield* consumeBytes(chunk.subarray(offset, offset + SLICE_BYTE_COUNT), false);
     }
     return isComplete();
   }
 
   function end(): ParsedFeed {
-    if (!isComplete()) consumeBytes(new Uint8Array(0), true);
+    if (!isComplete()) runToCompletion(consumeBytes(new Uint8Array(0), true));
     if (splitter.documentType !== 'feed') throw createNotFeedError('the document has no rss, feed or RDF root');
     if (!isComplete() && (splitter.isInsideItem || items.length === 0)) {
       throw new RequestError({ kind: 'connection' }, `The feed is truncated after ${items.length} complete items`);
@@ -67,7 +69,7 @@ export function createFeedParser({ baseUrl, contentType, utcOffsetMinutes }: Fee
     return { items, isComplete: isComplete() };
   }
 
-  return { write, end };
+  return { writeInSteps, write: (chunk: Uint8Array) => runToCompletion(writeInSteps(chunk)), end };
 }
 
 export function parseFeed(bytes: Uint8Array, options: FeedParserOptions): ParsedFeedItem[] {

@@ -7,6 +7,7 @@ import {
 } from '../../config/limits';
 import { hasIntervalElapsed, isBackingOff } from '../../domain/refreshSchedule';
 import type { FeedSource } from '../../types/source';
+import { yieldToEventLoop } from '../../utils/async';
 import { getRankedFeedSources, selectSourceHealth } from '../selectors';
 import type { RefreshContext } from './refreshContext';
 import { type FetchOutcome, hasSuccessfulOutcome } from './sourceFetcher';
@@ -68,6 +69,13 @@ export function createFullRefresh({ state, services, fetcher, publisher, updateW
     return outcomes;
   }
 
+  /** A pull can join an automatic refresh that has already skipped the sources that are backing off. */
+  async function fetchSkippedSources(queue: readonly FeedSource[], outcomes: FetchOutcome[]): Promise<FetchOutcome[]> {
+    if (!ignoresBackoff) return [];
+    const fetchedSources = new Set(outcomes.map(({ source }) => source));
+    return Promise.all(queue.filter((source) => !fetchedSources.has(source)).map(fetcher.fetchSource));
+  }
+
   /** Retries once if the app is usable again. Otherwise the next return to the foreground or network does. */
   async function retryInterrupted(outcomes: FetchOutcome[]): Promise<FetchOutcome[]> {
     if (!state.network.getState().isOnline || !services.lifecycle.isInForeground()) return outcomes;
@@ -79,7 +87,10 @@ export function createFullRefresh({ state, services, fetcher, publisher, updateW
   async function runRefresh(onFirstScreen: () => void): Promise<void> {
     const queue = getQueue();
     state.refresh.setState({ progress: { completedCount: 0, totalCount: queue.length }, hasFailed: false });
-    const outcomes = await retryInterrupted(await fetchQueue(queue, onFirstScreen));
+    // The stored feed, or the spinner, is drawn before the requests start.
+    await yieldToEventLoop();
+    const queueOutcomes = await fetchQueue(queue, onFirstScreen);
+    const outcomes = await retryInterrupted([...queueOutcomes, ...(await fetchSkippedSources(queue, queueOutcomes))]);
     const hasSuccess = hasSuccessfulOutcome(outcomes);
     const wasInterrupted = outcomes.some(({ status }) => status === 'interrupted');
 
