@@ -59,8 +59,11 @@ export function createBrowserServices(ads: AdService): AppServices {
     widgets: emptyWidgetHost,
     composeMail: async () => false,
     shareLink: (title, url) => navigator.clipboard.writeText(`${title}\n${url}`),
+    // Asynchronous, like the phone's call. It restyles scroll bars, and with them the whole document.
     setNativeTheme: (theme) =>
-      void (document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme),
+      void requestIdleCallback(
+        () => (document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme),
+      ),
     subscribeToBackButton: () => () => {},
     WebView: BrowserWebView,
     RefreshControl: BrowserRefreshControl,

@@ -8,6 +8,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DisplayProvider } from './components/ui/DisplayProvider';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { SheetProvider } from './components/ui/SheetProvider';
 import { ThemeProvider } from './components/ui/ThemeProvider';
@@ -52,12 +53,14 @@ export function App({ services, stores }: AppDependencies) {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
-            <ErrorBoundary onError={handleRenderError}>
-              <SheetProvider>
-                <AppNavigation />
-              </SheetProvider>
-              <Toast />
-            </ErrorBoundary>
+            <DisplayProvider>
+              <ErrorBoundary onError={handleRenderError}>
+                <SheetProvider>
+                  <AppNavigation />
+                </SheetProvider>
+                <Toast />
+              </ErrorBoundary>
+            </DisplayProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -79,6 +79,7 @@ export const TEXT_STYLES = {
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   metadata: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
   metadataBold: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
+  tabLabel: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 15 },
   sectionLabel: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.8 },
 } as const;
 

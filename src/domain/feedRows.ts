@@ -1,32 +1,31 @@
 import { MIN_BADGE_PUBLISHERS } from '../config/limits';
-import type { FeedItem, FeedSnapshot, Story } from '../types/feed';
-import type { Category } from '../types/source';
-import { type FeedFilter, orderFeedItems } from './feedOrder';
-import { buildStories } from './stories/buildStories';
+import type { FeedItem, Story } from '../types/feed';
 
 export type FeedRow =
   | { type: 'featured' | 'headline'; key: string; item: FeedItem; story: Story | undefined }
   | { type: 'favoritesLabel' | 'othersLabel' | 'favoritesHint'; key: string };
 
-export interface FeedView {
-  filter: FeedFilter;
-  category: Category | null;
+interface FeedRowOptions {
+  storyByItemId: Map<string, Story>;
+  favoriteIds: readonly string[];
   hasFavoritesHint: boolean;
 }
 
 /** The hint follows this many headlines, so that the app opens on news. */
 const FAVORITES_HINT_INDEX = 3;
 
-export function buildFeedRows(snapshot: FeedSnapshot, { filter, category, hasFavoritesHint }: FeedView): FeedRow[] {
-  const items = orderFeedItems(snapshot, filter, category);
-  const { storyByItemId } = buildStories(snapshot, filter);
+/** `items` is in feed order. */
+export function buildFeedRows(
+  items: readonly FeedItem[],
+  { storyByItemId, favoriteIds, hasFavoritesHint }: FeedRowOptions,
+): FeedRow[] {
   const rows = items.map((item, index): FeedRow => {
     const story = storyByItemId.get(item.id);
     const hasBadge = story !== undefined && story.items.length >= MIN_BADGE_PUBLISHERS;
     return { type: index === 0 ? 'featured' : 'headline', key: item.id, item, story: hasBadge ? story : undefined };
   });
 
-  const favoriteCount = items.filter(({ sourceId }) => filter.favoriteIds.includes(sourceId)).length;
+  const favoriteCount = items.filter(({ sourceId }) => favoriteIds.includes(sourceId)).length;
   if (favoriteCount > 0) {
     if (favoriteCount < items.length) rows.splice(favoriteCount, 0, { type: 'othersLabel', key: 'othersLabel' });
     rows.unshift({ type: 'favoritesLabel', key: 'favoritesLabel' });
@@ -36,8 +35,8 @@ export function buildFeedRows(snapshot: FeedSnapshot, { filter, category, hasFav
   return rows;
 }
 
-/** Counts the headlines of `latestRows` that `shownRows` lacks. */
-export function countNewHeadlines(shownRows: readonly FeedRow[], latestRows: readonly FeedRow[]): number {
-  const shownKeys = new Set(shownRows.map(({ key }) => key));
-  return latestRows.filter((row) => 'item' in row && !shownKeys.has(row.key)).length;
+/** Counts the items of `latestItems` that `shownItems` lacks. */
+export function countNewHeadlines(shownItems: readonly FeedItem[], latestItems: readonly FeedItem[]): number {
+  const shownIds = new Set(shownItems.map(({ id }) => id));
+  return latestItems.filter(({ id }) => !shownIds.has(id)).length;
 }

@@ -1,8 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useState } from 'react';
 import type { ReadonlyStore } from '../store/persistence/persistedStore';
 
 /**
  * Like `useStore`, but a change renders as a transition: in slices, and after the control that caused it.
+ * A screen without focus ignores changes and catches up when it regains it.
  * Lists read their data this way. `selectSlice` must be stable.
  */
 export function useDeferredStore<State, Slice>(
@@ -10,12 +12,13 @@ export function useDeferredStore<State, Slice>(
   selectSlice: (state: State) => Slice,
 ): Slice {
   const [slice, setSlice] = useState(() => selectSlice(store.getState()));
-  useEffect(() => {
-    const updateSlice = () => startTransition(() => setSlice(selectSlice(store.getState())));
-    updateSlice();
-    return store.subscribe((state, previous) => {
-      if (selectSlice(state) !== selectSlice(previous)) updateSlice();
-    });
-  }, [store, selectSlice]);
+  useFocusEffect(
+    useCallback(() => {
+      setSlice(selectSlice(store.getState()));
+      return store.subscribe((state, previous) => {
+        if (selectSlice(state) !== selectSlice(previous)) startTransition(() => setSlice(selectSlice(state)));
+      });
+    }, [store, selectSlice]),
+  );
   return slice;
 }

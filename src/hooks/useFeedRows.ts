@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-
+import { orderFeedItems } from '../domain/feedOrder';
 import { buildFeedRows, countNewHeadlines } from '../domain/feedRows';
+import { buildStories } from '../domain/stories/buildStories';
 import type { FeedSnapshot } from '../types/feed';
 import type { Category } from '../types/source';
 import { useUserData } from './useAppContext';
@@ -11,16 +12,21 @@ import { useFeedFilter } from './useSources';
 export function useFeedRows(category: Category | null) {
   const latestSnapshot = useFeedSnapshot();
   const filter = useFeedFilter();
-  const hasFavoritesHint =
-    !useUserData((userData) => userData.isFavoritesHintDismissed) && filter.favoriteIds.length === 0;
+  const { favoriteIds } = filter;
+  const hasFavoritesHint = !useUserData((userData) => userData.isFavoritesHintDismissed) && favoriteIds.length === 0;
   const [pinnedSnapshot, setPinnedSnapshot] = useState<FeedSnapshot | null>(null);
 
-  const view = useMemo(() => ({ filter, category, hasFavoritesHint }), [filter, category, hasFavoritesHint]);
   const shownSnapshot = pinnedSnapshot ?? latestSnapshot;
-  const rows = useMemo(() => buildFeedRows(shownSnapshot, view), [shownSnapshot, view]);
+  const { storyByItemId } = useMemo(() => buildStories(shownSnapshot, filter), [shownSnapshot, filter]);
+  const items = useMemo(() => orderFeedItems(shownSnapshot, filter, category), [shownSnapshot, filter, category]);
+  const rows = useMemo(
+    () => buildFeedRows(items, { storyByItemId, favoriteIds, hasFavoritesHint }),
+    [items, storyByItemId, favoriteIds, hasFavoritesHint],
+  );
   const newHeadlineCount = useMemo(
-    () => (shownSnapshot === latestSnapshot ? 0 : countNewHeadlines(rows, buildFeedRows(latestSnapshot, view))),
-    [rows, shownSnapshot, latestSnapshot, view],
+    () =>
+      shownSnapshot === latestSnapshot ? 0 : countNewHeadlines(items, orderFeedItems(latestSnapshot, filter, category)),
+    [items, shownSnapshot, latestSnapshot, filter, category],
   );
 
   return {

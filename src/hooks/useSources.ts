@@ -17,6 +17,8 @@ import { useDeferredStore } from './useDeferredStore';
 const NO_READ_COUNTS = {};
 
 const selectFavoriteIds = ({ favoriteIds }: UserData) => favoriteIds;
+const selectHiddenSourceIds = ({ hiddenSourceIds }: UserData) => hiddenSourceIds;
+const selectMutedWords = ({ mutedWords }: UserData) => mutedWords;
 
 function useFavoriteIds(): string[] {
   return useDeferredStore(useAppState().userData, selectFavoriteIds);
@@ -47,8 +49,9 @@ export function useListedSources(): Source[] {
 export function useFeedFilter(): FeedFilter {
   const sources = useAllSources();
   const favoriteIds = useFavoriteIds();
-  const hiddenSourceIds = useUserData((userData) => userData.hiddenSourceIds);
-  const mutedWords = useUserData((userData) => userData.mutedWords);
+  const { userData } = useAppState();
+  const hiddenSourceIds = useDeferredStore(userData, selectHiddenSourceIds);
+  const mutedWords = useDeferredStore(userData, selectMutedWords);
   return useMemo(
     () => ({ sources, favoriteIds, hiddenSourceIds, mutedWords }),
     [sources, favoriteIds, hiddenSourceIds, mutedWords],

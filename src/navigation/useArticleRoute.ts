@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useActions, useAppState } from '../hooks/useAppContext';
-import { useIsSplitView } from '../hooks/useDevice';
+import { useDisplay } from '../hooks/useDisplay';
 import type { StackParamList } from '../types/navigation';
 
 /**
@@ -12,7 +12,7 @@ import type { StackParamList } from '../types/navigation';
 export function useArticleRoute(navigation: NavigationContainerRef<StackParamList> | null): void {
   const { closeArticle } = useActions();
   const hasArticle = useStore(useAppState().reader, ({ article }) => article !== null);
-  const needsRoute = !useIsSplitView() && hasArticle;
+  const needsRoute = !useDisplay().isSplitView && hasArticle;
 
   useEffect(() => {
     if (!navigation) return;

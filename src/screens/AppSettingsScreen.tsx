@@ -8,6 +8,7 @@ import { ChartColumnIcon, FileTextIcon, ShieldCheckIcon, VolumeXIcon, WifiIcon }
 import { MenuRow, SwitchRow } from '../components/ui/MenuRow';
 import { Screen, useContentPadding } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/ScreenHeaders';
+import { ImmediateThemeView } from '../components/ui/ThemeProvider';
 import { useActions, useServices, useSetting, useUserData } from '../hooks/useAppContext';
 
 export function AppSettingsScreen() {
@@ -18,44 +19,50 @@ export function AppSettingsScreen() {
   const mutedWordCount = useUserData(({ mutedWords }) => mutedWords.length);
 
   return (
-    <Screen>
-      <TabHeader title="Ayarlar" subtitle={`Yazıyor ${appVersion}`} />
-      <ScrollView contentContainerStyle={useContentPadding(true)}>
-        <AppearanceCard />
-        <Group label="AKIŞ">
-          <MenuRow
-            icon={VolumeXIcon}
-            tone="danger"
-            title="Sessize alınan kelimeler"
-            description={mutedWordCount > 0 ? `${mutedWordCount} kelime` : undefined}
-            onPress={() => navigation.navigate('MutedWords')}
-          />
-          <SwitchRow
-            icon={WifiIcon}
-            title="Fotoğraflar yalnızca Wi-Fi’da"
-            description="Mobil veride sadece başlıklar"
-            value={photosOnWifiOnly}
-            onChange={(value) => updateSettings({ photosOnWifiOnly: value })}
-          />
-        </Group>
-        <BackupGroup />
-        <Group label="GİZLİLİK">
-          <MenuRow
-            icon={ShieldCheckIcon}
-            tone="success"
-            title="Gizlilik tercihleri"
-            onPress={() => navigation.navigate('PrivacyPreferences')}
-          />
-          <MenuRow icon={ChartColumnIcon} title="Okuma özetim" onPress={() => navigation.navigate('ReadingSummary')} />
-          <MenuRow
-            icon={FileTextIcon}
-            tone="warning"
-            title="Gizlilik politikası"
-            onPress={() => navigation.navigate('PrivacyPolicy')}
-          />
-        </Group>
-        <SupportGroup />
-      </ScrollView>
-    </Screen>
+    <ImmediateThemeView className="flex-1">
+      <Screen>
+        <TabHeader title="Ayarlar" subtitle={`Yazıyor ${appVersion}`} />
+        <ScrollView contentContainerStyle={useContentPadding(true)}>
+          <AppearanceCard />
+          <Group label="AKIŞ">
+            <MenuRow
+              icon={VolumeXIcon}
+              tone="danger"
+              title="Sessize alınan kelimeler"
+              description={mutedWordCount > 0 ? `${mutedWordCount} kelime` : undefined}
+              onPress={() => navigation.navigate('MutedWords')}
+            />
+            <SwitchRow
+              icon={WifiIcon}
+              title="Fotoğraflar yalnızca Wi-Fi’da"
+              description="Mobil veride sadece başlıklar"
+              value={photosOnWifiOnly}
+              onChange={(value) => updateSettings({ photosOnWifiOnly: value })}
+            />
+          </Group>
+          <BackupGroup />
+          <Group label="GİZLİLİK">
+            <MenuRow
+              icon={ShieldCheckIcon}
+              tone="success"
+              title="Gizlilik tercihleri"
+              onPress={() => navigation.navigate('PrivacyPreferences')}
+            />
+            <MenuRow
+              icon={ChartColumnIcon}
+              title="Okuma özetim"
+              onPress={() => navigation.navigate('ReadingSummary')}
+            />
+            <MenuRow
+              icon={FileTextIcon}
+              tone="warning"
+              title="Gizlilik politikası"
+              onPress={() => navigation.navigate('PrivacyPolicy')}
+            />
+          </Group>
+          <SupportGroup />
+        </ScrollView>
+      </Screen>
+    </ImmediateThemeView>
   );
 }

@@ -8,12 +8,12 @@ import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeaders';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { formatCoverage } from '../config/strings/labels';
-import { useCanLoadPhotos } from '../hooks/useDevice';
+import { useDisplay } from '../hooks/useDisplay';
 import type { StackScreenProps } from '../types/navigation';
 
 export function StoryCoverageScreen({ route }: StackScreenProps<'StoryCoverage'>) {
   const { items, leadItem } = route.params.story;
-  const canLoadPhotos = useCanLoadPhotos();
+  const { canLoadPhotos } = useDisplay();
 
   return (
     <Screen>

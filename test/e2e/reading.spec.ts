@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getFirstHeadlineTitle, pressButton, seedUserData } from '../../dev/preview/previewActions';
+import { getFirstHeadlineTitle, openTab, pressButton, seedUserData } from '../../dev/preview/previewActions';
 import { getArticleHeading, openApp, test } from './fixtures';
 
 test('a tap opens the article of the headline', async ({ page, server }) => {
@@ -42,6 +42,18 @@ test('the feed keeps its scroll position behind an article', async ({ page, serv
 
   await expect(headline).toBeInViewport();
   expect(await page.getByTestId('headline').count()).toBeLessThan(25);
+});
+
+test('a press on the active tab scrolls the feed to its top', async ({ page, server }) => {
+  await openApp(page, server);
+  const feedList = page.getByTestId('feed-list');
+  await feedList.hover();
+  await page.mouse.wheel(0, 900);
+  await expect(page.getByText('Kapadokya’da balon turlarına rekor ilgi')).toBeInViewport();
+
+  await openTab(page, 'Son Dakika');
+
+  await expect(feedList).toHaveJSProperty('scrollTop', 0);
 });
 
 test('a touch pull brings a new headline', async ({ page, server }) => {

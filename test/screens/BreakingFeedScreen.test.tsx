@@ -116,6 +116,27 @@ test('refreshes when the active tab is pressed at the top', async () => {
   expect(getShownTitles()[0]).toBe('Yeni haber');
 });
 
+test('marks only the active tab as selected', async () => {
+  await launchApp(createFakePhone());
+
+  await openTab('Gazeteler');
+
+  expect(screen.getByLabelText('Gazeteler')).toBeSelected();
+  expect(screen.getByLabelText('Son Dakika')).not.toBeSelected();
+});
+
+test('shows the headlines that arrived while another tab was open', async () => {
+  const phone = createFakePhone();
+  const stores = await launchApp(phone);
+  await openTab('Ayarlar');
+  phone.internet.setFeed('beta', [{ title: 'Yeni haber', minutesAgo: 0 }]);
+  await performAction(() => stores.actions.refreshFeeds('automatic'));
+
+  await openTab('Son Dakika');
+
+  expect(getShownTitles()[0]).toBe('Yeni haber');
+});
+
 test('dims an opened headline, also after a relaunch', async () => {
   const phone = createFakePhone();
   await launchApp(phone);

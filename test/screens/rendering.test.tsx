@@ -1,31 +1,50 @@
-import { SourceLogo } from '../../src/components/source/SourceLogo';
 import { IconButton } from '../../src/components/ui/IconButton';
+import { useIsRead } from '../../src/hooks/useHeadlines';
+import { useIsSourceHidden } from '../../src/hooks/useSources';
+import { createNumberedItems } from '../fakes/feeds';
 import { installFakeClock } from '../support/fakeClock';
 import { createFakePhone, launchApp, openTab, performAction, pressButton } from '../support/launchApp';
 
-// Every source row and headline card renders a logo, so its calls count their renders.
-jest.mock('../../src/components/source/SourceLogo', () => ({ SourceLogo: jest.fn(() => null) }));
-jest.mock('../../src/components/ui/IconButton', () => ({
-  IconButton: jest.fn(jest.requireActual('../../src/components/ui/IconButton').IconButton),
-}));
+function mockExport(modulePath, name) {
+  const actualModule = jest.requireActual(modulePath);
+  return { ...actualModule, [name]: jest.fn(actualModule[name]) };
+}
+
+// Each render of a headline calls useIsRead, and each render of a source row calls useIsSourceHidden.
+jest.mock('../../src/hooks/useHeadlines', () => mockExport('../../src/hooks/useHeadlines', 'useIsRead'));
+jest.mock('../../src/hooks/useSources', () => mockExport('../../src/hooks/useSources', 'useIsSourceHidden'));
+jest.mock('../../src/components/ui/IconButton', () => mockExport('../../src/components/ui/IconButton', 'IconButton'));
 
 installFakeClock();
 
-const SOURCE_ROW_LOGO_SIZE = 40;
+const getRenderedTitles = () => [...new Set(useIsRead.mock.calls.map(([{ title }]) => title))];
 
-test("a star renders only its own row's button", async () => {
+async function starBeta(sortMode) {
   const phone = createFakePhone();
-  phone.seedUserData({ settings: { sortMode: 'az' } });
+  phone.seedUserData({ settings: { sortMode } });
   await launchApp(phone);
   await openTab('Gazeteler');
   jest.clearAllMocks();
-
   await pressButton('Beta: favorilere ekle');
+}
 
-  expect(IconButton.mock.calls.map(([{ label }]) => label).filter((label) => label.includes('favori'))).toEqual([
-    'Beta: favorilerden çıkar',
-  ]);
-  expect(SourceLogo.mock.calls.filter(([{ size }]) => size === SOURCE_ROW_LOGO_SIZE)).toEqual([]);
+test("a star renders only its own row's button", async () => {
+  await starBeta('az');
+
+  expect(IconButton.mock.calls.map(([{ label }]) => label)).toEqual(['Beta: favorilerden çıkar']);
+  expect(useIsSourceHidden).not.toHaveBeenCalled();
+});
+
+test('a star that moves its row to the favorites renders no other row', async () => {
+  await starBeta('custom');
+
+  expect(new Set(useIsSourceHidden.mock.calls.flat())).toEqual(new Set(['beta']));
+});
+
+test('a star renders no headline of the hidden feed', async () => {
+  await starBeta('custom');
+
+  expect(getRenderedTitles()).toEqual([]);
 });
 
 test('a refresh that changes nothing renders no headline', async () => {
@@ -34,5 +53,17 @@ test('a refresh that changes nothing renders no headline', async () => {
 
   await performAction(() => stores.actions.refreshFeeds('manual'));
 
-  expect(SourceLogo).not.toHaveBeenCalled();
+  expect(getRenderedTitles()).toEqual([]);
+});
+
+test('a refresh renders only the headline that changed', async () => {
+  const phone = createFakePhone();
+  const stores = await launchApp(phone);
+  const [firstItem, ...otherItems] = createNumberedItems('Beta', 4, 6);
+  phone.internet.setFeed('beta', [{ ...firstItem, title: 'Düzeltilmiş başlık' }, ...otherItems]);
+  jest.clearAllMocks();
+
+  await performAction(() => stores.actions.refreshFeeds('manual'));
+
+  expect(getRenderedTitles()).toEqual(['Düzeltilmiş başlık']);
 });

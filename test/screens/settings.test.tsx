@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { StarIcon } from '../../src/components/ui/icons';
 import { BACKUP_ERRORS, NOTICES } from '../../src/config/strings/messages';
+import { PALETTES } from '../../src/config/theme';
 import { installFakeClock } from '../support/fakeClock';
 import {
   createFakePhone,
@@ -35,6 +37,20 @@ test('scales list text with the slider', async () => {
   await openTab('Son Dakika');
 
   expect(screen.getByText('Beta 1')).toHaveStyle({ fontSize: 16 * 1.3 });
+});
+
+test('applies a chosen theme to the icons of a screen that was hidden', async () => {
+  const phone = createFakePhone();
+  phone.seedUserData({ favoriteIds: ['beta'] });
+  await openSettings(phone);
+
+  await pressByRole('radio', 'Koyu');
+  await openTab('Son Dakika');
+
+  expect(within(screen.getByTestId('feed-list')).UNSAFE_getByType(StarIcon).props).toMatchObject({
+    color: PALETTES.dark.favorite,
+    fill: PALETTES.dark.favorite,
+  });
 });
 
 test("names the backup after today's date", async () => {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useCanLoadPhotos, useIsSplitView } from '../../hooks/useDevice';
+import { useDisplay } from '../../hooks/useDisplay';
 import type { FeedItem, Story } from '../../types/feed';
 import { CoverageBadge } from '../story/CoverageBadge';
 import { CoverPhoto, Thumbnail } from './HeadlinePhoto';
@@ -18,6 +19,7 @@ interface HeadlineCardProps {
   searchTerms?: readonly string[];
 }
 
+/** Props are compared by value, because each snapshot builds its stories anew. */
 export const HeadlineCard = memo(function HeadlineCard({
   item,
   isFeatured = false,
@@ -25,8 +27,8 @@ export const HeadlineCard = memo(function HeadlineCard({
   searchTerms,
 }: HeadlineCardProps) {
   const navigation = useNavigation();
-  const canLoadPhotos = useCanLoadPhotos();
-  const isLarge = !useIsSplitView() && isFeatured;
+  const { canLoadPhotos, isSplitView } = useDisplay();
+  const isLarge = isFeatured && !isSplitView;
   const openCoverage = story && (() => navigation.navigate('StoryCoverage', { story }));
   const badge = story && openCoverage && <CoverageBadge publisherCount={story.items.length} onPress={openCoverage} />;
   const title = <HeadlineTitle item={item} variant={isLarge ? 'featured' : 'headline'} searchTerms={searchTerms} />;
@@ -54,4 +56,4 @@ export const HeadlineCard = memo(function HeadlineCard({
       )}
     </HeadlinePressable>
   );
-});
+}, isEqual);

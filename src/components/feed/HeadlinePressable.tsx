@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { toHeadline } from '../../domain/feedItems';
 import { useActions } from '../../hooks/useAppContext';
-import { useIsSplitView } from '../../hooks/useDevice';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useIsOpen, useIsRead } from '../../hooks/useHeadlines';
 import { useSheet } from '../../hooks/useSheet';
 import { useSource } from '../../hooks/useSources';
@@ -29,7 +29,7 @@ export function HeadlinePressable({ item, onOpenCoverage, className, children }:
   const { openHeadline } = useActions();
   const { openSheet } = useSheet();
   const source = useSource(item.sourceId);
-  const isSplitView = useIsSplitView();
+  const { isSplitView } = useDisplay();
   const isSelected = useIsOpen(item) && isSplitView;
   const isRead = useIsRead(item);
 

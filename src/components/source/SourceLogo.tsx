@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS, LOGO_TILE_COLORS } from '../../config/theme';
 import { useServices } from '../../hooks/useAppContext';
-import { useCanLoadPhotos } from '../../hooks/useDevice';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useSource } from '../../hooks/useSources';
 import { hashToInteger } from '../../utils/hash';
 import { toTurkishUpperCase } from '../../utils/turkishText';
@@ -19,7 +19,7 @@ interface SourceLogoProps {
 export function SourceLogo({ sourceId, fallbackName = '', size }: SourceLogoProps) {
   const { resolveImageUrl } = useServices();
   const source = useSource(sourceId);
-  const logoUrl = useCanLoadPhotos() ? source?.logoUrl : null;
+  const logoUrl = useDisplay().canLoadPhotos ? source?.logoUrl : null;
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const hasLogo = Boolean(logoUrl) && loadedUrl === logoUrl;
   const [initial = ''] = source?.name ?? fallbackName;

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatCoverage } from '../../config/strings/labels';
-import { useCanLoadPhotos } from '../../hooks/useDevice';
+import { useDisplay } from '../../hooks/useDisplay';
 import type { Story } from '../../types/feed';
 import { CARD_CLASS } from '../feed/HeadlineCard';
 import { CoverPhoto, Thumbnail } from '../feed/HeadlinePhoto';
@@ -26,10 +27,10 @@ function PublisherLogos({ story, maxCount, label }: { story: Story; maxCount: nu
   );
 }
 
-/** `rank` starts at 1. The first story is the large card. */
+/** `rank` starts at 1. The first story is the large card. Props are compared by value, as in HeadlineCard. */
 export const StoryCard = memo(function StoryCard({ story, rank }: { story: Story; rank: number }) {
   const navigation = useNavigation();
-  const canLoadPhotos = useCanLoadPhotos();
+  const { canLoadPhotos } = useDisplay();
   const { leadItem, items } = story;
 
   return (
@@ -62,4 +63,4 @@ export const StoryCard = memo(function StoryCard({ story, rank }: { story: Story
       )}
     </Pressable>
   );
-});
+}, isEqual);

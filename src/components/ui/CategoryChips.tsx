@@ -5,9 +5,23 @@ import { CATEGORY_LABELS } from '../../config/strings/labels';
 import { CATEGORIES, type Category } from '../../types/source';
 import { AppText } from './AppText';
 
-function Chip({ label, isSelected, onPress }: { label: string; isSelected: boolean; onPress: () => void }) {
+/** A null option means every category. */
+const FILTER_OPTIONS = [null, ...CATEGORIES];
+
+interface ChipProps<Option> {
+  option: Option;
+  isSelected: boolean;
+  onSelect: (option: Option) => void;
+}
+
+function Chip<Option extends Category | null>({ option, isSelected, onSelect }: ChipProps<Option>) {
   return (
-    <Pressable role="radio" aria-checked={isSelected} onPress={onPress} className="py-1 active:opacity-70">
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(option)}
+      className="py-1 active:opacity-70"
+    >
       <View
         className={clsx(
           'min-h-9 justify-center rounded-full border px-2.5',
@@ -15,59 +29,50 @@ function Chip({ label, isSelected, onPress }: { label: string; isSelected: boole
         )}
       >
         <AppText variant="chip" tone={isSelected ? 'accent-foreground' : 'muted-foreground'}>
-          {label}
+          {option === null ? 'Tümü' : CATEGORY_LABELS[option]}
         </AppText>
       </View>
     </Pressable>
   );
 }
 
-interface CategoryChipsProps {
-  value: Category | null;
-  onChange: (category: Category) => void;
-}
-
-function CategoryOptions({ value, onChange }: CategoryChipsProps) {
-  return CATEGORIES.map((category) => (
-    <Chip
-      key={category}
-      label={CATEGORY_LABELS[category]}
-      isSelected={value === category}
-      onPress={() => onChange(category)}
-    />
-  ));
-}
-
-export function CategoryPicker(props: CategoryChipsProps) {
+export function CategoryPicker({ value, onChange }: { value: Category; onChange: (category: Category) => void }) {
   return (
     <View role="radiogroup" aria-label="Kategori" className="flex-row flex-wrap gap-x-1.5">
-      <CategoryOptions {...props} />
+      {CATEGORIES.map((category) => (
+        <Chip key={category} option={category} isSelected={category === value} onSelect={onChange} />
+      ))}
     </View>
   );
 }
 
-/** A null value means every category. The chip changes at once, and the list follows in a transition. */
-export function CategoryFilter({
-  value,
-  onChange,
-}: {
+interface CategoryFilterProps {
   value: Category | null;
   onChange: (value: Category | null) => void;
-}) {
+}
+
+/** The chip changes at once, and the list follows in a transition. */
+function FilterChips({ value, onChange }: CategoryFilterProps) {
   const [shownValue, setShownValue] = useOptimistic(value);
 
-  function selectCategory(category: Category | null): void {
+  function selectOption(option: Category | null): void {
     startTransition(() => {
-      setShownValue(category);
-      onChange(category);
+      setShownValue(option);
+      onChange(option);
     });
   }
+
+  return FILTER_OPTIONS.map((option) => (
+    <Chip key={option} option={option} isSelected={option === shownValue} onSelect={selectOption} />
+  ));
+}
+
+export function CategoryFilter(props: CategoryFilterProps) {
   return (
     <View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="radiogroup" aria-label="Kategori" className="flex-row gap-1.5 px-4 pb-1.5">
-          <Chip label="Tümü" isSelected={shownValue === null} onPress={() => selectCategory(null)} />
-          <CategoryOptions value={shownValue} onChange={selectCategory} />
+          <FilterChips {...props} />
         </View>
       </ScrollView>
     </View>

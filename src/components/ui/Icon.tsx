@@ -1,7 +1,19 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIcon, LucideProps } from 'lucide-react-native';
+import { cssInterop } from 'nativewind';
 import { memo } from 'react';
 import type { ColorToken } from '../../config/theme';
-import { usePalette } from '../../hooks/useTheme';
+
+interface GlyphProps extends LucideProps {
+  icon: LucideIcon;
+  isFilled: boolean;
+}
+
+function Glyph({ icon: Shape, isFilled, color = 'currentColor', size, style }: GlyphProps) {
+  return <Shape size={size} color={color} fill={isFilled ? color : 'none'} style={style} />;
+}
+
+// A text colour class becomes the `color` prop.
+cssInterop(Glyph, { className: { target: 'style', nativeStyleToProp: { color: true } } });
 
 interface IconProps {
   icon: LucideIcon;
@@ -10,7 +22,6 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export const Icon = memo(function Icon({ icon: Glyph, size = 20, tone = 'foreground', isFilled = false }: IconProps) {
-  const color = usePalette()[tone];
-  return <Glyph size={size} color={color} fill={isFilled ? color : 'none'} />;
+export const Icon = memo(function Icon({ icon, size = 20, tone = 'foreground', isFilled = false }: IconProps) {
+  return <Glyph icon={icon} size={size} isFilled={isFilled} className={`text-${tone}`} />;
 });

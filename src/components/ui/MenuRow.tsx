@@ -3,14 +3,11 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { ColorToken } from '../../config/theme';
-import { usePalette } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ChevronRightIcon } from './icons';
 
 const ROW_CLASS = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
-/** Appended to a hex colour as its alpha channel. */
-const TINT_ALPHA = '22';
 
 interface RowContentProps {
   icon: LucideIcon;
@@ -20,10 +17,10 @@ interface RowContentProps {
 }
 
 function RowContent({ icon, tone = 'accent', title, description }: RowContentProps) {
-  const backgroundColor = usePalette()[tone] + TINT_ALPHA;
   return (
     <>
-      <View className="h-9 w-9 items-center justify-center rounded-full" style={{ backgroundColor }}>
+      <View className="h-9 w-9 items-center justify-center">
+        <View className={`absolute inset-0 rounded-full opacity-[0.13] bg-${tone}`} />
         <Icon icon={icon} size={18} tone={tone} />
       </View>
       <View className="flex-1">

@@ -1,28 +1,52 @@
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { type ReactNode, useLayoutEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
-import { PALETTES } from '../../config/theme';
+import { type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
+import { useColorScheme, View, type ViewProps } from 'react-native';
+import { type ColorScheme, PALETTES } from '../../config/theme';
 import { useServices, useSetting } from '../../hooks/useAppContext';
 import { ColorSchemeContext } from '../../hooks/useTheme';
+import type { ThemePreference } from '../../types/userData';
 
 const THEME_VARIABLES = { light: vars(PALETTES.light), dark: vars(PALETTES.dark) };
 
-/** Colours follow the stored setting directly, so the first frame has the right theme. */
+function useResolvedScheme(theme: ThemePreference): ColorScheme {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return theme === 'system' ? systemScheme : theme;
+}
+
+type ThemedViewProps = Omit<ViewProps, 'style'>;
+
+function ThemedView({ scheme, ...viewProps }: ThemedViewProps & { scheme: ColorScheme }) {
+  return (
+    <ColorSchemeContext value={scheme}>
+      <View {...viewProps} style={THEME_VARIABLES[scheme]} />
+    </ColorSchemeContext>
+  );
+}
+
+/**
+ * Colours follow the stored setting directly, so the first frame has the right theme.
+ * A change of the setting renders every mounted screen, so it is deferred except inside an ImmediateThemeView.
+ */
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { setNativeTheme } = useServices();
   const theme = useSetting('theme');
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = theme === 'system' ? systemScheme : theme;
+  const scheme = useResolvedScheme(theme);
+  const deferredScheme = useResolvedScheme(useDeferredValue(theme));
 
   useLayoutEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
 
   return (
-    <ColorSchemeContext value={scheme}>
+    <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <View testID="theme-root" className="flex-1 bg-background" style={THEME_VARIABLES[scheme]}>
+      <ThemedView testID="theme-root" scheme={deferredScheme} className="flex-1 bg-background">
         {children}
-      </View>
-    </ColorSchemeContext>
+      </ThemedView>
+    </>
   );
+}
+
+/** Wraps each view that is visible while the reader chooses a theme. */
+export function ImmediateThemeView(viewProps: ThemedViewProps) {
+  return <ThemedView scheme={useResolvedScheme(useSetting('theme'))} {...viewProps} />;
 }
