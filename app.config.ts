@@ -11,10 +11,9 @@ import { PALETTES } from './src/config/theme';
 const environment = readBuildEnvironment(process.env);
 const appIdentifier = environment.APP_IDENTIFIER ?? 'com.example.yaziyor';
 
-const WIDGET_FONT_PATHS: `./${string}`[] = [
-  './node_modules/@expo-google-fonts/dm-sans/400Regular/DMSans_400Regular.ttf',
-  './node_modules/@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf',
-];
+const FONT_PATHS = ['400Regular', '500Medium', '700Bold', '900Black'].map(
+  (weight) => `./node_modules/@expo-google-fonts/dm-sans/${weight}/DMSans_${weight}.ttf` as const,
+);
 
 /** A launcher cell is at least 70 dp, less 30 dp of margins per widget. */
 function createAndroidWidget(name: AndroidWidgetName, label: string, columnCount: number, rowCount: number) {
@@ -33,7 +32,7 @@ function createAndroidWidget(name: AndroidWidgetName, label: string, columnCount
 }
 
 const androidWidgets: WithAndroidWidgetsParams = {
-  fonts: WIDGET_FONT_PATHS,
+  fonts: FONT_PATHS,
   widgets: [
     createAndroidWidget('SmallNewsWidget', 'Son Dakika (küçük)', 2, 2),
     createAndroidWidget('MediumNewsWidget', 'Son Dakika (orta)', 4, 2),
@@ -107,8 +106,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: PALETTES.dark.background },
       },
     ],
-    // The iOS widget loads these fonts from the app's bundle.
-    ['expo-font', { ios: { fonts: WIDGET_FONT_PATHS } }],
+    // The iOS widget also loads its fonts from the app's bundle.
+    ['expo-font', { fonts: FONT_PATHS }],
     'expo-background-task',
     'expo-mail-composer',
     '@bacons/apple-targets',

@@ -7,6 +7,7 @@ import { createBrowserServices } from './browserServices';
 import { createPhoneServices } from './phoneServices';
 import { FakeAdService, SampleAd } from './standIns/FakeAdService';
 import { keepScreenLayout } from './standIns/keepScreenLayout';
+import { loadBrowserFonts } from './standIns/loadBrowserFonts';
 import { WidgetGallery } from './widgetGallery/WidgetGallery';
 
 const isBrowser = Platform.OS === 'web';
@@ -24,8 +25,16 @@ function DevelopmentApp() {
   );
 }
 
-// The UI benchmark times the stored feed from this mark.
-performance.mark('firstRender');
-if (isBrowser) keepScreenLayout();
-else registerHeadlessTasks(stores);
-registerRootComponent(query.has('widgets') ? WidgetGallery : DevelopmentApp);
+function registerApp(): void {
+  // The UI benchmark times the stored feed from this mark.
+  performance.mark('firstRender');
+  registerRootComponent(query.has('widgets') ? WidgetGallery : DevelopmentApp);
+}
+
+if (isBrowser) {
+  keepScreenLayout();
+  void loadBrowserFonts().finally(registerApp);
+} else {
+  registerHeadlessTasks(stores);
+  registerApp();
+}

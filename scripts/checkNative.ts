@@ -5,10 +5,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { ANDROID_WIDGET_NAMES, APP_GROUP, APP_SCHEME } from '../src/config/nativeIdentifiers';
+import { FONTS } from '../src/config/theme';
 import { getErrorMessage } from '../src/utils/errors';
 
 const PROJECT_ENTRIES = ['app.config.ts', 'package.json', 'tsconfig.json', 'index.ts', 'assets', 'src', 'targets'];
 const ALLOWED_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.VIBRATE'];
+const FONT_FILE_NAMES = Object.values(FONTS).map((name) => `${name}.ttf`);
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 
 function runPrebuild(projectDirectory: string): void {
@@ -36,8 +38,7 @@ function createChecks(projectDirectory: string): Record<string, () => void> {
       assert.deepEqual(readPlist('ios/Yazyor/Yazyor.entitlements')[APP_GROUPS_KEY], [APP_GROUP]);
       assert.deepEqual(readPlist('ios/.targets/NewsWidget/generated.entitlements')[APP_GROUPS_KEY], [APP_GROUP]);
     },
-    'iOS has the widget fonts': () =>
-      assert.deepEqual(info.UIAppFonts, ['DMSans_400Regular.ttf', 'DMSans_700Bold.ttf']),
+    'iOS has the fonts': () => assert.deepEqual(info.UIAppFonts, FONT_FILE_NAMES),
     'iOS has the link scheme': () => assert.ok(info.CFBundleURLTypes[0].CFBundleURLSchemes.includes(APP_SCHEME)),
     'iOS has the background task': () => {
       assert.ok(info.UIBackgroundModes.includes('processing'));
@@ -59,7 +60,8 @@ function createChecks(projectDirectory: string): Record<string, () => void> {
         );
       }
     },
-    'Android has the widget fonts': () => assertFile('android/app/src/main/assets/fonts/DMSans_700Bold.ttf'),
+    'Android has the fonts': () =>
+      FONT_FILE_NAMES.forEach((name) => assertFile(`android/app/src/main/assets/fonts/${name}`)),
     'Android has the patched tap intents': () => {
       const source = readText(
         'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',

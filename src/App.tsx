@@ -1,9 +1,4 @@
 import '../global.css';
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { DMSans_900Black } from '@expo-google-fonts/dm-sans/900Black';
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,17 +11,10 @@ import { Toast } from './components/ui/Toast';
 import { AppContext, type AppDependencies } from './hooks/useAppContext';
 import { AppNavigation } from './navigation/AppNavigation';
 
-/** Renders nothing, behind the splash screen, until the stores and fonts are loaded. */
+/** Renders nothing, behind the splash screen, until the stores are hydrated. */
 export function App({ services, stores }: AppDependencies) {
   const dependencies = useMemo(() => ({ services, stores }), [services, stores]);
-  const [areFontsLoaded, fontError] = useFonts({
-    DMSans_400Regular,
-    DMSans_500Medium,
-    DMSans_700Bold,
-    DMSans_900Black,
-  });
   const [isHydrated, setIsHydrated] = useState(false);
-  const isReady = isHydrated && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     const endSession = stores.hydrate().then(() => {
@@ -38,8 +26,8 @@ export function App({ services, stores }: AppDependencies) {
   }, [stores]);
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (isHydrated) hideSplashScreen();
+  }, [isHydrated]);
 
   /** The open article may be the cause, so the retry starts without it. */
   function handleRenderError(error: unknown): void {
@@ -47,7 +35,7 @@ export function App({ services, stores }: AppDependencies) {
     stores.state.reader.setState({ article: null });
   }
 
-  if (!isReady) return null;
+  if (!isHydrated) return null;
   return (
     <AppContext value={dependencies}>
       <GestureHandlerRootView style={{ flex: 1 }}>

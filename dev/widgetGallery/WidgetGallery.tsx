@@ -1,6 +1,3 @@
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { useFonts } from 'expo-font';
 import { DAY_MS } from '../../src/config/limits';
 import type { WidgetSnapshot } from '../../src/types/widget';
 import { renderNewsWidget } from '../../src/widget/renderNewsWidget';
@@ -47,9 +44,6 @@ const getThumbnailUri = (fileName: string) =>
 
 /** Draws the Android widgets' real element trees in every size, state and theme. */
 export function WidgetGallery() {
-  const [areFontsLoaded] = useFonts({ DMSans_400Regular, DMSans_700Bold });
-  if (!areFontsLoaded) return null;
-
   return (
     <div
       id="gallery"

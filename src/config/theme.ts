@@ -59,13 +59,11 @@ export const LOGO_TILE_COLORS = [
   '#283593',
 ];
 
-/** Each name is also the font's file name, which the Android widget requires. */
-export const FONTS = {
-  regular: 'DMSans_400Regular',
-  medium: 'DMSans_500Medium',
-  bold: 'DMSans_700Bold',
-  black: 'DMSans_900Black',
-} as const;
+/** The fonts are embedded in the build. iOS finds each by its PostScript name, and Android by its file name. */
+export const FONTS =
+  process.env.EXPO_OS === 'ios'
+    ? { regular: 'DMSans-Regular', medium: 'DMSans-Medium', bold: 'DMSans-Bold', black: 'DMSans-Black' }
+    : { regular: 'DMSans_400Regular', medium: 'DMSans_500Medium', bold: 'DMSans_700Bold', black: 'DMSans_900Black' };
 
 export const TEXT_STYLES = {
   screenTitle: { fontFamily: FONTS.black, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
