@@ -7,10 +7,10 @@ import { countSchema, createLenientArraySchema } from '../types/common';
 import { type FeedSnapshot, type Headline, sourceHealthSchema } from '../types/feed';
 import type { KeyValueStorage, NetworkStatus } from '../types/services';
 import type { Source } from '../types/source';
-import { diagnosticEntrySchema, headlineSchema, readingEntrySchema, userDataSchema } from '../types/userData';
+import { isClusterList, isSourceList, isStringList } from '../types/storageGuards';
+import { diagnosticEntrySchema, readingEntrySchema, storedHeadlinesSchema, userDataSchema } from '../types/userData';
 import { widgetSnapshotSchema } from '../types/widget';
 import { getErrorMessage } from '../utils/errors';
-import { isClusterList, isSourceList, isStringList } from './persistence/cacheGuards';
 import { createFeedCache } from './persistence/feedCache';
 import { createPersistedStore } from './persistence/persistedStore';
 import { createCacheRecord, createDurableRecord, type LenientSchema } from './persistence/storageRecord';
@@ -53,7 +53,7 @@ const refreshLogSchema = z.object({
 const widgetSchema = z.object({
   snapshot: widgetSnapshotSchema.nullable().catch(null),
   /** The headlines of recent snapshots, newest first. A stale widget can still link to them. */
-  history: createLenientArraySchema(headlineSchema),
+  history: storedHeadlinesSchema,
 });
 
 /** Creates every store. Actions live in the sibling modules and take this object. */

@@ -1,9 +1,21 @@
 import { z } from 'zod/v3';
-import { countSchema, sourceIdSchema, timestampSchema } from './common';
+import { MAX_TITLE_LENGTH } from '../config/limits';
+import { countSchema, httpUrlSchema, sourceIdSchema, timestampSchema } from './common';
 import { customSourceSchema } from './source';
-import { headlineSchema, mutedWordSchema, preferencesSchema } from './userData';
+import { mutedWordSchema, preferencesSchema } from './userData';
 
 export const BACKUP_FORMAT_VERSION = 1;
+
+const bookmarkSchema = z.object({
+  id: z.string().min(1),
+  sourceId: sourceIdSchema,
+  sourceName: z.string(),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  link: httpUrlSchema,
+  imageUrl: httpUrlSchema.nullable().default(null),
+  publishedAt: timestampSchema,
+  fetchedAt: timestampSchema,
+});
 
 /** The fields that a restore reads. docs/backup-format.md describes the whole file. */
 export const backupSchema = z.object({
@@ -12,7 +24,7 @@ export const backupSchema = z.object({
   favorites: z.array(z.object({ sourceId: sourceIdSchema, order: countSchema })),
   readCounts: z.record(sourceIdSchema, countSchema),
   settings: preferencesSchema,
-  bookmarks: z.array(headlineSchema).default([]),
+  bookmarks: z.array(bookmarkSchema).default([]),
   mutedWords: z.array(mutedWordSchema).default([]),
   hiddenSourceIds: z.array(sourceIdSchema).default([]),
 });

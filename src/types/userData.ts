@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
-import { MAX_MUTED_WORD_LENGTH, MAX_TITLE_LENGTH } from '../config/limits';
-import { countSchema, createLenientArraySchema, httpUrlSchema, sourceIdSchema, timestampSchema } from './common';
+import { MAX_MUTED_WORD_LENGTH } from '../config/limits';
+import { countSchema, createLenientArraySchema, sourceIdSchema, timestampSchema } from './common';
 import { CATEGORIES, customSourceSchema } from './source';
+import { isHeadline } from './storageGuards';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -38,16 +39,11 @@ const settingsSchema = z.object({
 });
 export type Settings = z.output<typeof settingsSchema>;
 
-export const headlineSchema = z.object({
-  id: z.string().min(1),
-  sourceId: sourceIdSchema,
-  sourceName: z.string(),
-  title: z.string().min(1).max(MAX_TITLE_LENGTH),
-  link: httpUrlSchema,
-  imageUrl: httpUrlSchema.nullable().default(null),
-  publishedAt: timestampSchema,
-  fetchedAt: timestampSchema,
-});
+/** Drops only the invalid elements. */
+export const storedHeadlinesSchema = z
+  .custom<unknown[]>(Array.isArray)
+  .transform((values) => values.filter(isHeadline))
+  .catch([]);
 
 export const mutedWordSchema = z.string().trim().min(1).max(MAX_MUTED_WORD_LENGTH);
 
@@ -59,7 +55,7 @@ export const userDataSchema = z.object({
   readCounts: z.record(countSchema.catch(0)).catch({}),
   settings: settingsSchema.catch(settingsSchema.parse({})),
   /** Most recently saved first. */
-  bookmarks: createLenientArraySchema(headlineSchema),
+  bookmarks: storedHeadlinesSchema,
   mutedWords: createLenientArraySchema(mutedWordSchema),
   hiddenSourceIds: createLenientArraySchema(sourceIdSchema),
   isFavoritesHintDismissed: flagSchema,

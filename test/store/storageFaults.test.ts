@@ -3,6 +3,7 @@ import { NOTICES } from '../../src/config/strings/messages';
 import { createAppStores } from '../../src/store/createAppStores';
 import { backupSchema } from '../../src/types/backup';
 import { createFakeDevice } from '../fakes/fakeDevice';
+import { createItem } from '../fakes/feeds';
 import { CATALOG_URL, HIGHER_MANIFEST } from '../fakes/manifests';
 import backupFixture from '../fixtures/backup-format-1.json';
 import { advanceTime, installFakeClock, shiftClock } from '../support/fakeClock';
@@ -93,6 +94,18 @@ test('one invalid field resets nothing else', async () => {
     favoriteIds: ['beta', 'alfa'],
     settings: { theme: 'system', textScale: 1.3 },
   });
+});
+
+test.each([
+  ['link', 'https://['],
+  ['publishedAt', 'dün'],
+  ['sourceName', null],
+])('a bookmark with an invalid %s drops no other bookmark', async (field, value) => {
+  const device = createFakeDevice();
+  const bookmark = createItem('alfa', 'Kalan', 5, { sourceName: 'Alfa' });
+  device.seedUserData({ bookmarks: [{ ...bookmark, [field]: value }, bookmark] });
+
+  expect(getUserData(await launchStores(device)).bookmarks).toEqual([bookmark]);
 });
 
 test.each([

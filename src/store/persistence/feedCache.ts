@@ -1,6 +1,6 @@
 import type { FeedRecord, ItemsBySourceId } from '../../types/feed';
 import type { KeyValueStorage } from '../../types/services';
-import { isFeedRecord } from './cacheGuards';
+import { isFeedRecord } from '../../types/storageGuards';
 import { parseRecord, serializeRecord } from './storageRecord';
 
 const KEY_PREFIX = 'feed:';

@@ -1,11 +1,11 @@
-// The cache holds about 1,600 items and 165 sources, which the app validated before it stored them.
-// They are checked again before the first frame, where zod schemas would take several times as long as these guards.
+// The app validated these values before it stored them. Thousands are checked again before the first frame,
+// where zod schemas would take many times as long as these guards.
 
-import { MAX_URL_LENGTH } from '../../config/limits';
-import type { FeedItem, FeedRecord } from '../../types/feed';
-import { CATEGORIES, type Source } from '../../types/source';
-import { isRecord } from '../../utils/json';
-import { hasHttpScheme, isHttpUrl } from '../../utils/url';
+import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from '../config/limits';
+import { isRecord } from '../utils/json';
+import { hasHttpScheme, isHttpUrl } from '../utils/url';
+import type { FeedItem, FeedRecord, Headline } from './feed';
+import { CATEGORIES, type Source } from './source';
 
 const isString = (value: unknown): value is string => typeof value === 'string';
 const isUrl = (value: unknown) => isString(value) && value.length <= MAX_URL_LENGTH && hasHttpScheme(value);
@@ -26,11 +26,16 @@ function isFeedItem(value: unknown): value is FeedItem {
     isString(value.id) &&
     isString(value.sourceId) &&
     isString(value.title) &&
+    value.title.length <= MAX_TITLE_LENGTH &&
     isUrl(value.link) &&
     (value.imageUrl === null || isUrl(value.imageUrl)) &&
     isTimestamp(value.publishedAt) &&
     isTimestamp(value.fetchedAt)
   );
+}
+
+export function isHeadline(value: unknown): value is Headline {
+  return isRecord(value) && isString(value.sourceName) && isParsableUrl(value.link) && isFeedItem(value);
 }
 
 export function isFeedRecord(value: unknown): value is FeedRecord {
