@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import manifest from '../../catalog/manifest.json';
 import { openTab, pickBackupFile, pressButton, seedUserData } from '../../dev/preview/previewActions';
 import { openApp, test } from './fixtures';
 
@@ -29,6 +30,16 @@ test('a dragged favorite stays on top after a reload', async ({ page, server }) 
   await openTab(page, 'Gazeteler');
 
   await expect(getFavoriteNames(page)).toHaveText(['NTV', 'Hürriyet', 'Sabah']);
+});
+
+test('a long list of favorites shows every row', async ({ page, server }) => {
+  const favoriteIds = manifest.sources.slice(0, 40).map(({ id }) => id);
+  await seedUserData(page, { favoriteIds });
+  await openApp(page, server);
+
+  await openTab(page, 'Gazeteler');
+
+  await expect(getFavoriteNames(page)).toHaveCount(40);
 });
 
 test('a backup file restores the setup on a new install', async ({ page, server }) => {

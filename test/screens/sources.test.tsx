@@ -49,16 +49,20 @@ describe('the list', () => {
     expect(getShownSourceNames()).toEqual(['Alfa', 'Beta', 'Delta', 'Gama Spor']);
   });
 
-  test("moves a favorite with a screen reader's action", async () => {
+  test.each([
+    ['Beta', 'moveUp', ['Beta', 'Alfa']],
+    ['Alfa', 'moveDown', ['Beta', 'Alfa']],
+    ['Alfa', 'moveUp', ['Alfa', 'Beta']],
+  ])("moves the favorite %s with a screen reader's action %s", async (name, actionName, expectedNames) => {
     await openSourceList({ favoriteIds: ['alfa', 'beta'] });
 
     await performAction(() =>
-      fireEvent(screen.getByLabelText('Beta: sırayı değiştir'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'moveUp' },
+      fireEvent(screen.getByLabelText(`${name}: sırayı değiştir`), 'accessibilityAction', {
+        nativeEvent: { actionName },
       }),
     );
 
-    expect(getShownSourceNames(screen.getByTestId('favorite-list'))).toEqual(['Beta', 'Alfa']);
+    expect(getShownSourceNames(screen.getByTestId('favorite-list'))).toEqual(expectedNames);
   });
 
   test('requests a missing newspaper by e-mail, with the searched name', async () => {

@@ -1,17 +1,12 @@
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { useActions, useServices } from '../../hooks/useAppContext';
 import type { Source } from '../../types/source';
-import { Icon } from '../ui/Icon';
-import { GripVerticalIcon } from '../ui/icons';
-import { SourceRow } from './SourceRow';
+import { FavoriteSourceRow } from './FavoriteSourceRow';
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Yukarı taşı' },
-  { name: 'moveDown', label: 'Aşağı taşı' },
-];
+/** The list does not scroll, so it renders every row in the end. Small batches keep the screen responsive until then. */
+const ROWS_PER_BATCH = 4;
 
 interface FavoriteSourceListProps {
   favorites: Source[];
@@ -26,39 +21,17 @@ export function FavoriteSourceList({ favorites: listedFavorites, onHandlePressCh
   const { dragActivationDistance } = useServices();
   const { setFavoriteOrder } = useActions();
 
-  function moveFavorite(sourceId: string, targetIndex: number): void {
-    const ids = favorites.map(({ id }) => id).filter((id) => id !== sourceId);
-    ids.splice(Math.max(0, targetIndex), 0, sourceId);
-    setFavoriteOrder(ids);
-  }
-
   function renderFavorite({ item: source, drag, isActive }: RenderItemParams<Source>) {
     const index = favorites.indexOf(source);
-    const dragHandle = (
-      <Pressable
-        role="button"
-        aria-label={`${source.name}: sırayı değiştir`}
-        accessibilityHint={`${index + 1}. sırada`}
-        accessibilityActions={MOVE_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveFavorite(source.id, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
-        }
-        onPressIn={() => {
-          onHandlePressChange(true);
-          drag();
-        }}
-        onPressOut={() => onHandlePressChange(false)}
-        className="h-11 w-11 touch-none items-center justify-center"
-      >
-        <Icon icon={GripVerticalIcon} tone={isActive ? 'accent' : 'muted-foreground'} />
-      </Pressable>
-    );
     return (
-      <SourceRow
+      <FavoriteSourceRow
         source={source}
-        isFirst={index === 0}
-        isLast={index === favorites.length - 1}
-        dragHandle={dragHandle}
+        index={index}
+        previousId={favorites[index - 1]?.id}
+        nextId={favorites[index + 1]?.id}
+        isDragging={isActive}
+        onDragStart={drag}
+        onHandlePressChange={onHandlePressChange}
       />
     );
   }
@@ -70,12 +43,11 @@ export function FavoriteSourceList({ favorites: listedFavorites, onHandlePressCh
       keyExtractor={({ id }) => id}
       renderItem={renderFavorite}
       scrollEnabled={false}
-      initialNumToRender={favorites.length}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       keyboardShouldPersistTaps="handled"
       activationDistance={dragActivationDistance}
       onDragBegin={() => void impactAsync()}
       onPlaceholderIndexChange={() => void selectionAsync()}
-
       onDragEnd={({ data }) => {
         setDrop({ before: listedFavorites, after: data });
         setFavoriteOrder(data.map(({ id }) => id));
