@@ -128,6 +128,12 @@ async function visitSources({ page, server, visitState }: Tour): Promise<void> {
     await goBack(page);
   }
 
+  await page.context().setOffline(true);
+  await openSourceDetail(page, 'NTV');
+  await visitState('source-offline');
+  await goBack(page);
+  await page.context().setOffline(false);
+
   await page.getByRole('searchbox').fill('Yerel Haber');
   await visitState('sources-not-found');
   await pressButton(page, 'Kendiniz ekleyin');
@@ -159,10 +165,26 @@ async function visitSources({ page, server, visitState }: Tour): Promise<void> {
   await openTab(page, 'Gazeteler');
   await openSourceDetail(page, 'Hürriyet');
   await visitState('source-removed');
-  await page.goto(`${server.origin}/?cellular`);
 }
 
-async function visitSettings({ page, visitState }: Tour): Promise<void> {
+async function visitCrashAndAd({ page, visitState }: Tour): Promise<void> {
+  await updateStoredRecord(page, 'user-data', (text) => text.replace(/("articlesOpenedSinceAd"):\d+/, '$1:4'));
+  await page.reload();
+  await (await getFirstHeadlineTitle(page)).click();
+  // The first crash reloads the page.
+  for (let crashCount = 0; crashCount < 2; crashCount += 1) {
+    await page.frameLocator('iframe').getByRole('heading').first().waitFor();
+    await page.evaluate(() => dispatchEvent(new Event('webviewcrash')));
+  }
+  await page.getByText('Sayfa açılamadı').waitFor();
+  await visitState('article-crashed');
+  await pressButton(page, /^Kapat$/);
+  await page.getByText('Örnek reklam').waitFor();
+  await visitState('sample-ad');
+}
+
+async function visitSettings({ page, server, visitState }: Tour): Promise<void> {
+  await page.goto(`${server.origin}/?cellular`);
   await openTab(page, 'Ayarlar');
   await visitState('settings');
   await page.getByRole('switch', { name: /Fotoğraflar/ }).click();
@@ -219,5 +241,6 @@ export async function runScreenTour(tour: Tour): Promise<void> {
   await visitFirstLaunch(tour);
   await visitReading(tour);
   await visitSources(tour);
+  await visitCrashAndAd(tour);
   await visitSettings(tour);
 }

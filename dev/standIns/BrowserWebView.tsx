@@ -1,5 +1,10 @@
 import { type SyntheticEvent, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import type { WebViewErrorEvent, WebViewNavigation, WebViewProgressEvent } from 'react-native-webview/lib/WebViewTypes';
+import type {
+  WebViewErrorEvent,
+  WebViewNavigation,
+  WebViewProgressEvent,
+  WebViewRenderProcessGoneEvent,
+} from 'react-native-webview/lib/WebViewTypes';
 import type { AppWebViewProps } from '../../src/types/services';
 import { getBrowserMockOrigin } from '../browserMockOrigin';
 import { toMockPageUrl, toPublisherUrl } from '../mockRouting';
@@ -12,6 +17,7 @@ export function BrowserWebView({
   onLoadProgress,
   onNavigationStateChange,
   onError,
+  onRenderProcessGone,
 }: AppWebViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [history, setHistory] = useState({ urls: [source.uri], index: 0 });
@@ -47,6 +53,14 @@ export function BrowserWebView({
     void loadPage(controller.signal);
     return () => controller.abort();
   }, [history]);
+
+  // To play a crash, run dispatchEvent(new Event('webviewcrash')) in the browser's console.
+  useEffect(() => {
+    const reportCrash = () =>
+      onRenderProcessGone?.({ nativeEvent: { didCrash: true } } as WebViewRenderProcessGoneEvent);
+    window.addEventListener('webviewcrash', reportCrash);
+    return () => window.removeEventListener('webviewcrash', reportCrash);
+  }, [onRenderProcessGone]);
 
   function interceptLinks({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void {
     for (const link of currentTarget.contentDocument?.querySelectorAll('a') ?? []) {

@@ -5,6 +5,8 @@ import { DMSans_900Black } from '@expo-google-fonts/dm-sans/900Black';
 import { loadAsync } from 'expo-font';
 
 /** A phone build has the fonts embedded, so they are ready before any JavaScript runs. */
-export function loadBrowserFonts(): Promise<void> {
-  return loadAsync({ DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, DMSans_900Black });
+export async function loadBrowserFonts(): Promise<void> {
+  await loadAsync({ DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, DMSans_900Black });
+  // `loadAsync` declares the faces, but the browser downloads each only when text needs it.
+  await Promise.all([...document.fonts].map((fontFace) => fontFace.load()));
 }
