@@ -10,5 +10,7 @@ const services = createDeviceServices();
 const stores = createAppStores(services);
 
 void preventAutoHideAsync();
+// Storage is read while the native root view is being created.
+void stores.hydrate();
 registerHeadlessTasks(stores);
 registerRootComponent(() => createElement(App, { services, stores }));

@@ -3,8 +3,8 @@ import { PALETTES } from './src/config/theme';
 
 const COLOR_TOKENS = Object.keys(PALETTES.light);
 
-/** Each of these unused plugins declares custom properties on every element, which slows style recalculation. */
-const UNUSED_PLUGINS = [
+/** Each of these plugins declares custom properties on every element, which slows style recalculation. */
+const DISABLED_PLUGINS = [
   'backdropFilter',
   'borderSpacing',
   'boxShadow',
@@ -14,6 +14,7 @@ const UNUSED_PLUGINS = [
   'gradientColorStops',
   'ringWidth',
   'scrollSnapType',
+  'touchAction',
   'transform',
 ];
 
@@ -23,7 +24,7 @@ export default {
   safelist: COLOR_TOKENS.flatMap((token) => [`text-${token}`, `bg-${token}`]),
   darkMode: 'class',
   // React Native views need no CSS reset.
-  corePlugins: { preflight: false, ...Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])) },
+  corePlugins: { preflight: false, ...Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])) },
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declaration is not a module.
   presets: [require('nativewind/preset')],

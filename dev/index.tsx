@@ -28,6 +28,7 @@ function DevelopmentApp() {
 function registerApp(): void {
   // The UI benchmark times the stored feed from this mark.
   performance.mark('firstRender');
+  void stores.hydrate();
   registerRootComponent(query.has('widgets') ? WidgetGallery : DevelopmentApp);
 }
 
