@@ -14,9 +14,9 @@ function useResolvedScheme(theme: ThemePreference): ColorScheme {
   return theme === 'system' ? systemScheme : theme;
 }
 
-type ThemedViewProps = Omit<ViewProps, 'style'>;
+type ColorSchemeViewProps = Omit<ViewProps, 'style'>;
 
-function ThemedView({ scheme, ...viewProps }: ThemedViewProps & { scheme: ColorScheme }) {
+function ColorSchemeView({ scheme, ...viewProps }: ColorSchemeViewProps & { scheme: ColorScheme }) {
   return (
     <ColorSchemeContext value={scheme}>
       <View {...viewProps} style={THEME_VARIABLES[scheme]} />
@@ -39,14 +39,14 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   return (
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemedView testID="theme-root" scheme={deferredScheme} className="flex-1 bg-background">
+      <ColorSchemeView testID="theme-root" scheme={deferredScheme} className="flex-1 bg-background">
         {children}
-      </ThemedView>
+      </ColorSchemeView>
     </>
   );
 }
 
 /** Wraps each view that is visible while the reader chooses a theme. */
-export function ImmediateThemeView(viewProps: ThemedViewProps) {
-  return <ThemedView scheme={useResolvedScheme(useSetting('theme'))} {...viewProps} />;
+export function ImmediateThemeView(viewProps: ColorSchemeViewProps) {
+  return <ColorSchemeView scheme={useResolvedScheme(useSetting('theme'))} {...viewProps} />;
 }
