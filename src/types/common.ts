@@ -13,12 +13,19 @@ export const timestampSchema = z
 
 export const countSchema = z.number().int().nonnegative();
 
+const MAX_SOURCE_ID_LENGTH = 100;
+
 /** Source ids are used as object keys, so names that Object.prototype defines are excluded. */
+export function isSourceId(id: string): boolean {
+  return id.length > 0 && id.length <= MAX_SOURCE_ID_LENGTH && !(id in Object.prototype);
+}
+
 export const sourceIdSchema = z
   .string()
-  .min(1)
-  .max(100)
-  .refine((id) => !(id in Object.prototype), 'Expected an id that is not a property of Object.prototype');
+  .refine(
+    isSourceId,
+    `Expected an id of 1 to ${MAX_SOURCE_ID_LENGTH} characters that is not a property of Object.prototype`,
+  );
 
 /** Parses an array and drops only the elements that fail `elementSchema`. */
 export function createLenientArraySchema<Schema extends z.ZodTypeAny>(elementSchema: Schema) {

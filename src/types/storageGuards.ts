@@ -4,6 +4,7 @@
 import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from '../config/limits';
 import { isRecord } from '../utils/json';
 import { hasHttpScheme, isHttpUrl } from '../utils/url';
+import { isSourceId } from './common';
 import type { FeedItem, FeedRecord, Headline } from './feed';
 import { CATEGORIES, type Source } from './source';
 
@@ -11,6 +12,8 @@ const isString = (value: unknown): value is string => typeof value === 'string';
 const isUrl = (value: unknown) => isString(value) && value.length <= MAX_URL_LENGTH && hasHttpScheme(value);
 const isParsableUrl = (value: unknown) => isString(value) && isHttpUrl(value);
 const isTimestamp = (value: unknown) => isString(value) && !Number.isNaN(new Date(value).getTime());
+
+const isIsoTimestamp = (text: string) => new Date(text).toISOString() === text;
 
 export function isStringList(value: unknown): value is string[] {
   return Array.isArray(value) && value.every(isString);
@@ -34,8 +37,20 @@ function isFeedItem(value: unknown): value is FeedItem {
   );
 }
 
+/** Accepts nothing that a restore would refuse, because a bookmark is exported as it is stored. */
 export function isHeadline(value: unknown): value is Headline {
-  return isRecord(value) && isString(value.sourceName) && isParsableUrl(value.link) && isFeedItem(value);
+  return (
+    isRecord(value) &&
+    isString(value.sourceName) &&
+    isFeedItem(value) &&
+    value.id !== '' &&
+    value.title !== '' &&
+    isSourceId(value.sourceId) &&
+    isHttpUrl(value.link) &&
+    (value.imageUrl === null || isHttpUrl(value.imageUrl)) &&
+    isIsoTimestamp(value.publishedAt) &&
+    isIsoTimestamp(value.fetchedAt)
+  );
 }
 
 export function isFeedRecord(value: unknown): value is FeedRecord {
@@ -54,6 +69,7 @@ function isSource(value: unknown): value is Source {
   return (
     isRecord(value) &&
     isString(value.id) &&
+    isSourceId(value.id) &&
     isString(value.name) &&
     isParsableUrl(value.homepageUrl) &&
     (value.rssUrl === null || isParsableUrl(value.rssUrl)) &&

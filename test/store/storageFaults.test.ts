@@ -99,6 +99,10 @@ test('one invalid field resets nothing else', async () => {
 test.each([
   ['link', 'https://['],
   ['publishedAt', 'dün'],
+  ['publishedAt', '10 Jan 2027'],
+  ['title', ''],
+  ['sourceId', 'constructor'],
+  ['imageUrl', 'https://['],
   ['sourceName', null],
 ])('a bookmark with an invalid %s drops no other bookmark', async (field, value) => {
   const device = createFakeDevice();
@@ -164,6 +168,7 @@ test.each([
   ['homepageUrl', 'https://['],
   ['category', 'magazin'],
   ['name', 7],
+  ['id', '__proto__'],
 ])('a stored catalog with an invalid %s is replaced by the bundled one', async (field, value) => {
   const { device, stores } = await launchWithFavorite();
   const record = JSON.parse(device.storage.values.get('catalog'));
