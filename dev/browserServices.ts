@@ -1,4 +1,5 @@
 import type { AdService, AppServices, BackupFiles, Connectivity, DeepLinks } from '../src/types/services';
+import type { ThemePreference } from '../src/types/userData';
 import { getBrowserMockOrigin } from './browserMockOrigin';
 import { createMockServices } from './mockServices';
 import { BrowserRefreshControl } from './standIns/BrowserRefreshControl';
@@ -49,6 +50,12 @@ const deepLinks: DeepLinks = {
   },
 };
 
+/** Asynchronous, like the phone's call. It restyles the whole document, so it follows the next frame. */
+function setNativeTheme(theme: ThemePreference): void {
+  const applyTheme = () => (document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme);
+  requestAnimationFrame(() => setTimeout(applyTheme));
+}
+
 /** Replaces what a browser lacks. */
 export function createBrowserServices(ads: AdService): AppServices {
   return {
@@ -59,11 +66,7 @@ export function createBrowserServices(ads: AdService): AppServices {
     widgets: emptyWidgetHost,
     composeMail: async () => false,
     shareLink: (title, url) => navigator.clipboard.writeText(`${title}\n${url}`),
-    // Asynchronous, like the phone's call. It restyles scroll bars, and with them the whole document.
-    setNativeTheme: (theme) =>
-      void requestIdleCallback(
-        () => (document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme),
-      ),
+    setNativeTheme,
     subscribeToBackButton: () => () => {},
     WebView: BrowserWebView,
     RefreshControl: BrowserRefreshControl,
