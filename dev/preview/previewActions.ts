@@ -9,11 +9,14 @@ export function getVisible(locator: Locator): Locator {
 }
 
 /** FlashList recycles rows, so document order is not screen order. */
-export async function getFirstHeadlineTitle(page: Page): Promise<Locator> {
-  const titles = page.getByTestId('feed-list').getByTestId('headline-title');
-  await titles.first().waitFor();
-  const tops = await titles.evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().top));
-  return titles.nth(tops.indexOf(Math.min(...tops)));
+export async function getTopmost(locator: Locator): Promise<Locator> {
+  await locator.first().waitFor();
+  const tops = await locator.evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().top));
+  return locator.nth(tops.indexOf(Math.min(...tops)));
+}
+
+export function getFirstHeadlineTitle(page: Page): Promise<Locator> {
+  return getTopmost(page.getByTestId('feed-list').getByTestId('headline-title'));
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
