@@ -16,7 +16,6 @@ import { getSearchTerms } from '../utils/turkishText';
 
 export function HeadlineSearchScreen() {
   const [query, setQuery] = useState('');
-
   const storedItems = useStoredItems();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const searchIndex = useMemo(() => buildSearchIndex(storedItems), [storedItems]);

@@ -96,7 +96,6 @@ export function TextField({ label, note, error, ...inputProps }: TextFieldProps)
 
 interface SearchFieldProps {
   label: string;
-
   onChange: (value: string) => void;
   autoFocus?: boolean;
 }

@@ -9,7 +9,6 @@ import type { AppState } from '../appState';
 export function createCatalogActions(state: AppState, services: StoreServices) {
   async function applyManifest(manifest: CatalogManifest): Promise<void> {
     const catalog = applyCatalogManifest(state.catalog.getState(), manifest);
-
     await state.catalog.update(() => catalog);
   }
 
